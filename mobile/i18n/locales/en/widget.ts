@@ -1,1 +1,20 @@
-export const widget = {};
+export const widget = {
+  stage: 'Stage {{number}}',
+  stageOfCount: 'Stage {{number}} of {{total}}',
+  remaining: '{{distance}} to go',
+  nextSight: 'Next: {{name}} · {{distance}}',
+  paused: 'Paused',
+  finished: 'Journey complete',
+  arrived: 'You’ve arrived',
+  updated: 'Updated {{date}}',
+  allowAccess: 'Allow step access to keep walking',
+  emptyTitle: 'No journey yet',
+  emptyAction: 'Tap to choose a path',
+  notice: {
+    channel: 'Stage complete',
+    stageTitle: 'Stage {{number}} complete',
+    stagesTitle: 'Stages {{first}} to {{last}} complete',
+    journeyTitle: 'Journey complete',
+    discoveryTitle: 'Something is waiting on your path',
+  },
+};
