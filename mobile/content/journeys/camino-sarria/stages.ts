@@ -347,9 +347,9 @@ export const stages: StageContent[] = [
     name: { en: 'Santiago', es: 'Santiago', ca: 'Santiago' },
     lengthM: 19400,
     story: {
-      en: 'A piper plays under the last archway, and then the Praza do Obradoiro opens around you. The cathedral’s towers rise from granite steps that pilgrims have climbed for centuries. People set down their packs, lie on the paving and look up. Every step since your first has led to this square. There is no next arrow to find. Stay as long as you like.',
-      es: 'Suena una gaita bajo el último arco y la plaza del Obradoiro se abre ante ti. Las torres de la catedral se alzan sobre una escalinata de granito que los peregrinos suben desde hace siglos. La gente deja la mochila, se tumba en las losas y mira hacia arriba. Todos tus pasos, desde el primero, venían aquí. Ya no hay flecha que buscar. Quédate cuanto quieras.',
-      ca: 'Sona una gaita sota l’últim arc i la plaça de l’Obradoiro s’obre davant teu. Les torres de la catedral s’alcen sobre una escalinata de granit que els pelegrins pugen des de fa segles. La gent deixa la motxilla, s’estira a les lloses i mira amunt. Totes les teves passes, des de la primera, venien aquí. Ja no cal buscar cap fletxa. Queda’t tant com vulguis.',
+      en: 'A piper plays under the last archway, and then the Praza do Obradoiro opens around you. The cathedral’s towers rise from granite steps that pilgrims have climbed for centuries. People set down their packs, lie on the paving and look up. Every step since your first has led to this square. For now, there is no arrow to look for. Stay as long as you like.',
+      es: 'Suena una gaita bajo el último arco y la plaza del Obradoiro se abre ante ti. Las torres de la catedral se alzan sobre una escalinata de granito que los peregrinos suben desde hace siglos. La gente deja la mochila, se tumba en las losas y mira hacia arriba. Todos tus pasos, desde el primero, te traían aquí. Por ahora no hay flecha que buscar. Quédate cuanto quieras.',
+      ca: 'Sona una gaita sota l’últim arc i la plaça de l’Obradoiro s’obre davant teu. Les torres de la catedral s’alcen sobre una escalinata de granit que els pelegrins pugen des de fa segles. La gent deixa la motxilla, s’estira a les lloses i mira amunt. Totes les teves passes, des de la primera, et duien aquí. De moment no cal buscar cap fletxa. Queda’t tant com vulguis.',
     },
     sights: [
       {
@@ -357,9 +357,9 @@ export const stages: StageContent[] = [
         offsetM: 3300,
         name: { en: 'O Amenal', es: 'O Amenal', ca: 'O Amenal' },
         text: {
-          en: 'The hamlet is named for its alders. From the stream, a deep, dark lane starts the last long climb.',
-          es: 'La aldea toma el nombre de los ameneiros, los alisos. Desde el arroyo, una corredoira honda y oscura inicia la última subida larga.',
-          ca: 'El llogaret pren el nom dels ameneiros, els verns. Des del rierol, un camí fondo i fosc enceta l’última pujada llarga.',
+          en: 'The hamlet is named for its alders. From the stream, a deep, dark lane starts a long climb.',
+          es: 'La aldea toma el nombre de los ameneiros, los alisos. Desde el arroyo, una corredoira honda y oscura inicia una larga subida.',
+          ca: 'El llogaret pren el nom dels ameneiros, els verns. Des del rierol, un camí fondo i fosc enceta una llarga pujada.',
         },
       },
       {
