@@ -7,8 +7,8 @@ export const stages: StageContent[] = [
     lengthM: 3900,
     story: {
       en: 'The last steps bring you out beneath a wall of rounded rock. Abbot Oliba founded the monastery in 1025, and Benedictine monks still live here. Above the altar sits La Moreneta, the dark-faced Romanesque Virgin, holding an orb that pilgrims queue to touch. On school days, at one o’clock, the Escolania choir sings the Virolai.',
-      es: 'Los últimos escalones te dejan al pie de un muro de rocas redondeadas. El abad Oliba fundó el monasterio en 1025 y aún lo habitan monjes benedictinos. Sobre el altar está la Moreneta, talla románica de rostro oscuro, con una esfera que los peregrinos hacen cola para tocar. Los días de clase, a la una, la Escolanía canta el Virolai.',
-      ca: 'Els últims graons et deixen al peu d’un mur de roques arrodonides. L’abat Oliba va fundar el monestir el 1025, i encara hi viuen monjos benedictins. Damunt l’altar seu la Moreneta, talla romànica de rostre fosc, amb una bola que els pelegrins fan cua per tocar. Els dies d’escola, a la una, l’Escolania canta el Virolai.',
+      es: 'Los últimos escalones te dejan al pie de un muro de rocas redondeadas. El abad Oliba fundó el monasterio en 1025 y aún lo habitan monjes benedictinos. Sobre el altar está la Moreneta, talla románica de rostro oscuro, y los peregrinos hacen cola para tocar la esfera que sostiene. Los días de clase, a la una, la Escolanía canta el Virolai.',
+      ca: 'Els últims graons et deixen al peu d’un mur de roques arrodonides. L’abat Oliba va fundar el monestir el 1025, i encara hi viuen monjos benedictins. Damunt l’altar seu la Moreneta, talla romànica de rostre fosc, i els pelegrins fan cua per tocar la bola que sosté. Els dies d’escola, a la una, l’Escolania canta el Virolai.',
     },
     sights: [
       {
