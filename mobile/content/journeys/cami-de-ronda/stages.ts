@@ -8,7 +8,7 @@ export const stages: StageContent[] = [
     story: {
       en: 'You arrive along the curve of the bay as the trawlers come home, trailing gulls. On weekday afternoons their catch is auctioned beside the quay, above all the red prawn, hauled up from deep canyons offshore. The town was founded as a royal port in 1279. Nets still lie spread on the ground, waiting to be mended.',
       es: 'Llegas por la curva de la bahía cuando vuelven los arrastreros, con su estela de gaviotas. Las tardes de diario se subasta la pesca en la lonja, sobre todo la gamba roja, que sube de hondos cañones submarinos. La villa nació como puerto real en 1279. En el muelle aún se tienden las redes para remendarlas.',
-      ca: 'Arribes per la corba de la badia quan tornen les barques d’arrossegament, amb un seguici de gavians. Les tardes de cada dia feiner se subhasta el peix a la llotja, sobretot la gamba vermella, que ve de canyons submarins molt fondos. La vila va néixer com a port reial el 1279. Al moll encara s’hi estenen les xarxes per remendar-les.',
+      ca: 'Arribes per la corba de la badia quan tornen les barques d’arrossegament, amb un seguici de gavians. Els dies feiners, a la tarda, se subhasta el peix a la llotja, sobretot la gamba vermella, que ve de canyons submarins molt fondos. La vila va néixer com a port reial el 1279. Al moll encara s’hi estenen les xarxes per remendar-les.',
     },
     sights: [
       {
@@ -18,7 +18,7 @@ export const stages: StageContent[] = [
         text: {
           en: 'Summer villas from a century ago face a sheltered bay. The one with all the coloured turrets is the Xalet de les Punxes.',
           es: 'Las casas de veraneo de hace un siglo miran a una bahía resguardada. La de las torrecillas de colores es el Xalet de les Punxes.',
-          ca: 'Les torres d’estiueig de fa un segle miren a una badia arrecerada. La dels pinacles de colors és el Xalet de les Punxes.',
+          ca: 'Les cases d’estiueig de fa un segle miren a una badia arrecerada. La dels pinacles de colors és el Xalet de les Punxes.',
         },
       },
       {
@@ -160,7 +160,7 @@ export const stages: StageContent[] = [
         text: {
           en: 'The light has shone from this cliff since 1857. It shares the top with a medieval watchtower and an Iberian settlement.',
           es: 'El faro alumbra desde este acantilado desde 1857. Comparte la cima con una torre de vigía medieval y un poblado ibérico.',
-          ca: 'El far il·lumina des d’aquest penya-segat d’ençà del 1857. Comparteix el cim amb una torre de guaita medieval i un poblat ibèric.',
+          ca: 'El far fa llum des d’aquest penya-segat d’ençà del 1857. Comparteix el cim amb una torre de guaita medieval i un poblat ibèric.',
         },
       },
       {
