@@ -29,7 +29,7 @@ export const extendedStages: StageContent[] = [
     lengthM: 13000,
     story: {
       en: 'You have crossed the Kogumotori-goe, the lesser of two passes where, the name says, you can take hold of the clouds. Koguchi is a handful of houses where clear rivers meet. Its school closed and became an inn, and walkers sleep in the classrooms. Everyone turns in early, because the greater pass begins just behind the village.',
-      es: 'Has cruzado el Kogumotori-goe, el menor de dos pasos donde, según su nombre, se pueden coger las nubes con la mano. Koguchi es un puñado de casas entre ríos transparentes. La escuela cerró y hoy es un albergue: se duerme en las aulas. Todo el mundo se acuesta pronto, porque el paso mayor empieza justo detrás del pueblo.',
+      es: 'Has cruzado el Kogumotori-goe, el menor de dos pasos donde, según su nombre, se pueden tocar las nubes con la mano. Koguchi es un puñado de casas entre ríos transparentes. La escuela cerró y hoy es un albergue: se duerme en las aulas. Todo el mundo se acuesta pronto, porque el paso mayor empieza justo detrás del pueblo.',
       ca: 'Has travessat el Kogumotori-goe, el petit de dos passos on, segons el nom, es poden agafar els núvols amb la mà. Koguchi és un grapat de cases entre rius transparents. L’escola va tancar i ara és un alberg: s’hi dorm a les aules. Tothom se’n va al llit d’hora, perquè el pas gran comença just darrere el poble.',
     },
     sights: [
@@ -53,7 +53,7 @@ export const extendedStages: StageContent[] = [
         name: { en: 'Hyakken-gura', es: 'Hyakken-gura', ca: 'Hyakken-gura' },
         text: {
           en: 'A small Jizō stands alone on the edge of a cliff. Behind him are what people here call the 3,600 peaks of Kumano.',
-          es: 'Un pequeño Jizō se alza solo al borde de un risco. Tras él se extienden lo que aquí llaman los 3600 picos de Kumano.',
+          es: 'Un pequeño Jizō se alza solo al borde de un risco. Tras él se extienden los que aquí llaman los 3600 picos de Kumano.',
           ca: 'Un petit Jizō s’alça tot sol al caire d’un cingle. Darrere seu s’estenen els que aquí anomenen els 3.600 cims de Kumano.',
         },
       },

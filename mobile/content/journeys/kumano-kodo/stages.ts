@@ -61,8 +61,8 @@ export const stages: StageContent[] = [
         name: { en: 'Gyūba-dōji', es: 'Gyūba-dōji', ca: 'Gyūba-dōji' },
         text: {
           en: 'A knee-high statue shows a young pilgrim riding a cow and a horse at once. It is said to be Emperor Kazan.',
-          es: 'Una estatua que llega a la rodilla muestra a un joven peregrino montado a la vez en un buey y un caballo. Dicen que es el emperador Kazan.',
-          ca: 'Una estàtua que arriba al genoll mostra un jove pelegrí que munta alhora un bou i un cavall. Diuen que és l’emperador Kazan.',
+          es: 'Una estatua que llega a la rodilla muestra a un joven peregrino montado a la vez en una vaca y un caballo. Dicen que es el emperador Kazan.',
+          ca: 'Una estàtua que arriba al genoll mostra un jove pelegrí que munta alhora una vaca i un cavall. Diuen que és l’emperador Kazan.',
         },
       },
     ],
@@ -125,8 +125,8 @@ export const stages: StageContent[] = [
     lengthM: 7500,
     story: {
       en: 'The halls are plain wood, roofed with cypress bark. On the banners is Yatagarasu, the three-legged crow that guides those who are lost. Until the flood of 1889 the shrine stood on a sandbank below, now marked by the tallest torii in Japan. Every Kumano path leads here. You bow twice, clap twice and bow once more.',
-      es: 'Los pabellones son de madera desnuda, con tejados de corteza de ciprés. En los estandartes está Yatagarasu, el cuervo de tres patas que guía a quien se pierde. Hasta la riada de 1889, el santuario ocupaba un arenal que hoy señala el torii más alto de Japón. Todos los caminos de Kumano llegan aquí. Dos reverencias, dos palmadas y una reverencia más.',
-      ca: 'Els pavellons són de fusta nua, amb teulades d’escorça de xiprer. Als estendards hi ha Yatagarasu, el corb de tres potes que guia qui s’ha perdut. Fins a la riuada del 1889, el santuari ocupava un areny que avui assenyala el torii més alt del Japó. Tots els camins de Kumano arriben aquí. Dues reverències, dos picaments de mans i una reverència més.',
+      es: 'Los pabellones son de madera desnuda, con tejados de corteza de ciprés. En los estandartes está Yatagarasu, el cuervo de tres patas que guía a quien se pierde. Hasta la riada de 1889, el santuario ocupaba un arenal que hoy señala el torii más alto de Japón. Todos los caminos de Kumano llegan aquí. Haces dos reverencias, das dos palmadas y vuelves a inclinarte.',
+      ca: 'Els pavellons són de fusta nua, amb teulades d’escorça de xiprer. Als estendards hi ha Yatagarasu, el corb de tres potes que guia qui s’ha perdut. Fins a la riuada del 1889, el santuari ocupava un areny que avui assenyala el torii més alt del Japó. Tots els camins de Kumano arriben aquí. Fas dues reverències, piques de mans dos cops i tornes a inclinar-te.',
     },
     sights: [
       {
