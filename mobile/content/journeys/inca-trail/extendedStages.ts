@@ -6,9 +6,9 @@ export const extendedStages: StageContent[] = [
     name: { en: 'Huayna Picchu', es: 'Huayna Picchu', ca: 'Huayna Picchu' },
     lengthM: 1200,
     story: {
-      en: 'You are on top of the peak that stands behind the city in every picture. Its name means young mountain. Even here, at about 2,700 metres, the Incas built terraces and stairs on the very edge. The Urubamba loops around three sides below, and Machu Picchu lies spread out like its own plan.',
-      es: 'Estás en la cima del pico que asoma tras la ciudad en todas las fotos. Su nombre significa montaña joven. Incluso aquí, a unos 2700 metros, los incas construyeron andenes y escaleras al borde mismo del vacío. Abajo, el Urubamba lo rodea por tres lados, y Machu Picchu se extiende como su propio plano.',
-      ca: 'Ets al cim del pic que surt darrere la ciutat a totes les fotos. El nom vol dir muntanya jove. Fins i tot aquí, a uns 2.700 metres, els inques van fer feixes i escales al caire mateix del buit. A baix, l’Urubamba l’envolta per tres bandes, i Machu Picchu s’estén com si fos el seu plànol.',
+      en: 'You are on top of the peak that stands behind the city in every picture. Its name means young mountain. Even here, at about 2,700 metres, the Incas built terraces and stairs on the very edge. The Urubamba loops around three sides below, and Machu Picchu lies spread out like a map.',
+      es: 'Estás en la cima del pico que asoma tras la ciudad en todas las fotos. Su nombre significa montaña joven. Incluso aquí, a unos 2700 metros, los incas construyeron andenes y escaleras al borde mismo del vacío. Abajo, el Urubamba lo rodea por tres lados, y Machu Picchu se extiende como un plano.',
+      ca: 'Ets al cim del pic que surt darrere la ciutat a totes les fotos. El nom vol dir muntanya jove. Fins i tot aquí, a uns 2.700 metres, els inques van fer feixes i escales al caire mateix del buit. A baix, l’Urubamba l’envolta per tres bandes, i Machu Picchu s’estén com un plànol.',
     },
     sights: [
       {

@@ -164,7 +164,7 @@ export const stages: StageContent[] = [
     story: {
       en: 'The cloud thins, and there it is: terraces, stairways and roofless granite houses on a saddle high above the river. It was built for the emperor Pachacuti in the fifteenth century, its finest walls fitted without mortar. Swallows dart over the plazas and llamas crop the grass. You have come in as its builders meant you to, on foot.',
       es: 'La nube se adelgaza y ahí está: andenes, escaleras y casas de granito sin techo, en un collado muy por encima del río. Se levantó para el inca Pachacútec en el siglo XV, y sus mejores muros encajan sin argamasa. Las golondrinas cruzan las plazas y las llamas pastan. Has entrado como querían sus constructores: a pie.',
-      ca: 'El núvol s’aprima i allà la tens: feixes, escales i cases de granit sense sostre, en una collada molt per damunt del riu. Es va bastir per a l’inca Pachacútec al segle XV, i els millors murs encaixen sense morter. Les orenetes travessen les places i les llames pasturen. Hi has entrat com volien els qui la van fer: a peu.',
+      ca: 'El núvol s’aprima i allà la tens: feixes, escales i cases de granit sense sostre, en una collada molt per damunt del riu. Es va bastir per a l’inca Pachacuti al segle XV, i els millors murs encaixen sense morter. Les orenetes travessen les places i les llames pasturen. Hi has entrat com volien els qui la van fer: a peu.',
     },
     sights: [
       {
@@ -173,8 +173,8 @@ export const stages: StageContent[] = [
         name: { en: 'The steep steps', es: 'Las gradas empinadas', ca: 'Els graons drets' },
         text: {
           en: 'The ledge through the forest ends at some fifty steps, so steep that most people use their hands.',
-          es: 'La cornisa del bosque termina en unos cincuenta escalones, tan empinados que casi todo el mundo usa las manos.',
-          ca: 'La lleixa del bosc s’acaba en una cinquantena de graons, tan drets que gairebé tothom hi posa les mans.',
+          es: 'El sendero de la ladera termina en unos cincuenta escalones, tan empinados que casi todo el mundo usa las manos.',
+          ca: 'El camí del vessant s’acaba en una cinquantena de graons, tan drets que gairebé tothom hi posa les mans.',
         },
       },
       {
