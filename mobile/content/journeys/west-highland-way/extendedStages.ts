@@ -17,8 +17,8 @@ export const extendedStages: StageContent[] = [
         name: { en: 'Nevis Bridge', es: 'Puente del Nevis', ca: 'Pont del Nevis' },
         text: {
           en: 'The West Highland Way used to end at this corner, until the finish was moved into town in 2010.',
-          es: 'La West Highland Way terminaba en esta esquina hasta que, en 2010, la meta se trasladó al centro.',
-          ca: 'El West Highland Way s’acabava en aquesta cantonada fins que, el 2010, l’arribada es va traslladar al centre.',
+          es: 'La ruta terminaba en esta esquina hasta que, en 2010, la meta se trasladó al centro.',
+          ca: 'La ruta s’acabava en aquesta cantonada fins que, el 2010, l’arribada es va traslladar al centre.',
         },
       },
     ],
@@ -29,8 +29,8 @@ export const extendedStages: StageContent[] = [
     lengthM: 8000,
     story: {
       en: 'A line of cairns leads over the stones to the summit, at 1,345 metres. From 1883 to 1904, observers lived up here and recorded the weather every hour; their walls still stand. Most days there is cloud. If it parts, you see ridge behind ridge, back the way you came. Nobody in Britain is standing higher than you.',
-      es: 'Una fila de hitos cruza el pedregal hasta la cumbre, a 1345 metros. De 1883 a 1904 vivieron aquí observadores que anotaban el tiempo cada hora; sus muros siguen en pie. Casi siempre hay nubes. Si se abren, ves una sierra tras otra, por donde has venido. Nadie en Gran Bretaña pisa más alto que tú.',
-      ca: 'Una filera de fites travessa el pedregar fins al cim, a 1.345 metres. Del 1883 al 1904 hi van viure observadors que anotaven el temps cada hora; els murs encara s’aguanten. Gairebé sempre hi ha núvols. Si s’obren, veus una carena rere l’altra, per allà on has vingut. Ningú a la Gran Bretanya no trepitja més amunt que tu.',
+      es: 'Una fila de hitos cruza el pedregal hasta la cumbre, a 1345 metros. De 1883 a 1904 vivieron aquí observadores que anotaban el tiempo cada hora; sus muros siguen en pie. Casi siempre hay nubes. Si se abren, ves una sierra tras otra, por donde has venido. Nadie en Gran Bretaña tiene los pies más arriba que tú.',
+      ca: 'Una filera de fites travessa el pedregar fins al cim, a 1.345 metres. Del 1883 al 1904 hi van viure observadors que anotaven el temps cada hora; els murs encara s’aguanten. Gairebé sempre hi ha núvols. Si s’obren, veus una carena rere l’altra, per allà on has vingut. Ningú a la Gran Bretanya no té els peus més amunt que tu.',
     },
     sights: [
       {

@@ -255,7 +255,7 @@ export const stages: StageContent[] = [
         },
         text: {
           en: 'Mossy walls under the trees remain from a priory endowed by Robert the Bruce. The graveyard is older still.',
-          es: 'Unos muros con musgo bajo los árboles son lo que queda de un priorato dotado por Roberto Bruce. El cementerio es aún más antiguo.',
+          es: 'Unos muros con musgo bajo los árboles son lo que queda de un priorato dotado por Robert Bruce. El cementerio es aún más antiguo.',
           ca: 'Uns murs molsosos sota els arbres són el que queda d’un priorat dotat per Robert Bruce. El cementiri encara és més antic.',
         },
       },
