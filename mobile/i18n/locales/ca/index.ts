@@ -1,3 +1,5 @@
+import { account } from './account';
+import { walking } from './walking';
 import { widget } from './widget';
 
-export const ca = { widget };
+export const ca = { ...walking, ...account, widget };

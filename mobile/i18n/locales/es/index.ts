@@ -1,3 +1,5 @@
+import { account } from './account';
+import { walking } from './walking';
 import { widget } from './widget';
 
-export const es = { widget };
+export const es = { ...walking, ...account, widget };
