@@ -1,0 +1,2 @@
+export { lastLantern } from './last-lantern';
+export { caminoSarria } from './camino-sarria';
