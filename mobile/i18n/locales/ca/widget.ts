@@ -4,7 +4,7 @@ export const widget: typeof english = {
   stage: 'Etapa {{number}}',
   stageOfCount: 'Etapa {{number}} de {{total}}',
   remaining: 'Falten {{distance}}',
-  nextSight: 'Més endavant: {{name}} · {{distance}}',
+  nextSight: 'Després: {{name}} · {{distance}}',
   paused: 'En pausa',
   finished: 'Viatge completat',
   arrived: 'Has arribat',

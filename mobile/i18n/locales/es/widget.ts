@@ -4,7 +4,7 @@ export const widget: typeof english = {
   stage: 'Etapa {{number}}',
   stageOfCount: 'Etapa {{number}} de {{total}}',
   remaining: 'Faltan {{distance}}',
-  nextSight: 'Más adelante: {{name}} · {{distance}}',
+  nextSight: 'Después: {{name}} · {{distance}}',
   paused: 'En pausa',
   finished: 'Viaje completado',
   arrived: 'Has llegado',

@@ -1,0 +1,115 @@
+import type { Rect, Size } from '@/domain/journey';
+
+import type { SceneSnapshot } from '../sceneSnapshot';
+import type { EmptySnapshot, JourneySnapshot, WidgetSnapshot } from '../snapshot';
+import { createBadge, createScrim } from './fillLayers';
+import { OVER_ART } from './palette';
+import { createSceneLayer } from './sceneLayer';
+import { createTextLayer, createTextRow, type TextStyle } from './textLayer';
+import { type Layers, mergeLayers, type TextLayer } from './widgetLayout';
+
+// A poster is a scene that fills the widget, with a caption on a scrim at the bottom.
+
+const MARGIN = 14;
+const CAPTION_HEIGHT = 52;
+const DETAIL_STYLE: TextStyle = { font: 'semibold', fontSize: 12, color: OVER_ART.text };
+const TITLE_STYLE: TextStyle = { font: 'title', fontSize: 17, color: OVER_ART.text };
+const PERCENT_STYLE: TextStyle = { font: 'title', fontSize: 21, color: OVER_ART.text };
+const BANNER_STYLE: TextStyle = { font: 'bold', fontSize: 12.5, color: OVER_ART.caution };
+
+/** What a widget says besides its journeys. `staleText` is null on the day of the last read. */
+export type Notices = Pick<WidgetSnapshot, 'accessBanner'> & { staleText: string | null };
+
+type Poster = {
+  scene: SceneSnapshot;
+  caption: TextLayer[];
+  badgeText: string | null;
+  link: string;
+  labelParts: (string | null)[];
+};
+
+/** `top` is measured from the top of the caption. */
+function getCaptionLine(size: Size, top: number, height: number): Rect {
+  const y = size.height - CAPTION_HEIGHT + top;
+  return { x: MARGIN, y, width: size.width - 2 * MARGIN, height };
+}
+
+function createBannerText(text: string, size: Size): TextLayer {
+  return createTextLayer(text, getCaptionLine(size, 2, 40), { ...BANNER_STYLE, maxLines: 2 });
+}
+
+function createPoster(size: Size, poster: Poster): Layers {
+  const frame = { x: 0, y: 0, ...size };
+  const avatarY = Math.min(size.height - CAPTION_HEIGHT - 22, size.height * 0.62);
+  const accessibilityLabel = poster.labelParts.filter(Boolean).join('. ');
+  return mergeLayers([
+    {
+      scenes: [createSceneLayer(poster.scene, frame, { cornerRadius: 0, avatarY })],
+      fills: [createScrim(size, CAPTION_HEIGHT)],
+      texts: poster.caption,
+      links: [{ frame, link: poster.link, accessibilityLabel }],
+    },
+    createBadge(poster.badgeText, size.width),
+  ]);
+}
+
+export function createEmptyPoster(empty: EmptySnapshot, size: Size, notices: Notices): Layers {
+  const { accessBanner } = notices;
+  const caption = accessBanner
+    ? [createBannerText(accessBanner.text, size)]
+    : [
+        createTextLayer(empty.title, getCaptionLine(size, 0, 24), TITLE_STYLE),
+        createTextLayer(empty.action, getCaptionLine(size, 23, 17), DETAIL_STYLE),
+      ];
+  return createPoster(size, {
+    scene: empty.scene,
+    caption,
+    badgeText: null,
+    link: (accessBanner ?? empty).link,
+    labelParts: accessBanner ? [accessBanner.text] : [empty.title, empty.action],
+  });
+}
+
+export function createSmallPoster(journey: JourneySnapshot, size: Size, notices: Notices): Layers {
+  const { accessBanner, staleText } = notices;
+  const nameStyle: TextStyle = { ...TITLE_STYLE, fontSize: 15 };
+  const caption = accessBanner
+    ? [createBannerText(accessBanner.text, size)]
+    : [
+        createTextLayer(journey.stageName, getCaptionLine(size, 0, 20), nameStyle),
+        ...createTextRow(
+          getCaptionLine(size, 20, 22),
+          [journey.remainingText, DETAIL_STYLE],
+          [journey.percentText, { ...PERCENT_STYLE, fontSize: 17 }],
+        ),
+      ];
+  return createPoster(size, {
+    scene: journey.scene,
+    caption,
+    badgeText: accessBanner ? journey.percentText : (journey.statusText ?? staleText),
+    link: (accessBanner ?? journey).link,
+    labelParts: [accessBanner?.text ?? staleText, journey.accessibilityLabel],
+  });
+}
+
+export function createMediumPoster(journey: JourneySnapshot, size: Size, notices: Notices): Layers {
+  const { accessBanner, staleText } = notices;
+  const detailLine = getCaptionLine(size, 24, 17);
+  const details = [journey.stageText, journey.stageName, journey.remainingText].join(' · ');
+  return createPoster(size, {
+    scene: journey.scene,
+    caption: [
+      ...createTextRow(
+        getCaptionLine(size, 0, 26),
+        [journey.title, TITLE_STYLE],
+        [journey.percentText, PERCENT_STYLE],
+      ),
+      accessBanner
+        ? createTextLayer(accessBanner.text, detailLine, BANNER_STYLE)
+        : createTextLayer(details, detailLine, DETAIL_STYLE),
+    ],
+    badgeText: journey.statusText ?? staleText ?? journey.sightText,
+    link: (accessBanner ?? journey).link,
+    labelParts: [accessBanner?.text ?? staleText, journey.accessibilityLabel, journey.sightText],
+  });
+}
