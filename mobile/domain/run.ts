@@ -36,6 +36,8 @@ export type DailyCredit = {
   date: LocalDate;
   startsAt: Instant;
   endsAt: Instant;
+  /** 07:00 in the time zone in which the day was first read. */
+  dawnEndsAt: Instant;
   steps: number;
   dawnSteps: number;
   distanceM: number;
@@ -54,4 +56,9 @@ export type Celebration = { id: string; runId: string } & (
 
 export function isUnfinished(run: Run): boolean {
   return run.state === 'active' || run.state === 'paused';
+}
+
+/** Returns the timestamp of a local edit, which is later than `previous` whatever the clock says. */
+export function getEditTimestamp(previous: Instant, now: Instant): Instant {
+  return Math.max(now, previous + 1);
 }

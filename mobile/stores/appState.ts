@@ -25,7 +25,11 @@ export type SyncStatus =
   /** Paused, because signing in again after a 401 failed. */
   | 'signInFailed'
   /** Switched off by a 403. */
-  | 'notVoyager';
+  | 'notVoyager'
+  /** Switched off, because the account was deleted on another device. */
+  | 'accountDeleted'
+  /** The server refused the records, for example for a full account. They stay queued. */
+  | 'refused';
 
 /** A value keeps its identity while it is unchanged, so selectors skip needless renders. */
 export type AppState = {
@@ -47,7 +51,7 @@ export type AppState = {
   viewedProgressM: Record<string, number>;
   isStageNoticeEnabled: boolean;
 
-  /** The date of the latest refresh. */
+  /** The date of the day that contains the latest refresh. */
   today: LocalDate;
   /** Days read within about the last 30, oldest first. */
   recentDays: DailyCredit[];
@@ -83,7 +87,7 @@ export type LinkOutcome =
 
 /** No action rejects: failures are outcomes or state. */
 export type AppActions = {
-  /** Resolves once stored data is loaded. */
+  /** Resolves once stored data is loaded. Synchronous actions must not be called before that. */
   waitForHydration(): Promise<void>;
   /**
    * Checks the entitlement, credits health data, saves and publishes the widget snapshot. A

@@ -1,0 +1,110 @@
+import { getOfflineEntitlement, type Entitlement } from '@/domain/entitlement';
+import type { Instant } from '@/domain/run';
+import { pauseExcessRuns, resumeLapsedRuns } from '@/domain/slots';
+
+import { changeSyncData, type AppData } from './appData';
+import type { AppActions } from './appState';
+import { getKnownRuns, putEditedRuns } from './runEntries';
+import type { StoreContext } from './storeContext';
+
+/** A store that does not answer must not hold up crediting. */
+const ENTITLEMENT_TIMEOUT_MS = 5_000;
+
+export function enforceSlotLimit(data: AppData, now: Instant): AppData {
+  const runs = getKnownRuns(data.unfinishedRuns);
+  return putEditedRuns(data, pauseExcessRuns(runs, data.entitlement, now));
+}
+
+function applyLapse(data: AppData): AppData {
+  const lapsed = { ...data, hasLapseNotice: true };
+  return data.sync.isEnabled
+    ? changeSyncData(lapsed, { isEnabled: false, stopReason: 'notVoyager' })
+    : lapsed;
+}
+
+function applySubscription(data: AppData, now: Instant): AppData {
+  const runs = resumeLapsedRuns(getKnownRuns(data.unfinishedRuns), data.entitlement, now);
+  const resumed = { ...putEditedRuns(data, runs), hasLapseNotice: false };
+  return data.sync.stopReason === 'notVoyager'
+    ? changeSyncData(resumed, { isEnabled: true, stopReason: null })
+    : resumed;
+}
+
+function applyEntitlement(data: AppData, entitlement: Entitlement, now: Instant): AppData {
+  const { voyager, expiresAt } = data.entitlement;
+  if (entitlement.voyager === voyager) {
+    const current = entitlement.expiresAt === expiresAt ? data : { ...data, entitlement };
+    return enforceSlotLimit(current, now);
+  }
+  const changed = { ...data, entitlement };
+  return enforceSlotLimit(
+    entitlement.voyager ? applySubscription(changed, now) : applyLapse(changed),
+    now,
+  );
+}
+
+/** Resolves null if `request` rejects or outlasts the timeout. */
+function awaitEntitlement(request: Promise<Entitlement>): Promise<Entitlement | null> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve(null), ENTITLEMENT_TIMEOUT_MS);
+    request.then(resolve, () => resolve(null)).finally(() => clearTimeout(timer));
+  });
+}
+
+export type Subscription = Pick<AppActions, 'purchaseSubscription' | 'restorePurchases'> & {
+  /** Asks the store for the entitlement, or ages the cached one if the store is unreachable. */
+  checkEntitlement(): Promise<void>;
+};
+
+export function createSubscription(context: StoreContext, onChange: () => void): Subscription {
+  const { billing, getNow } = context.services;
+  let requestCount = 0;
+  let latestAppliedRequest = 0;
+
+  /** Ignores an answer that a later request has overtaken, which would read as a lapse. */
+  function applyAnswer(entitlement: Entitlement, requestNumber: number): void {
+    if (requestNumber > latestAppliedRequest) {
+      latestAppliedRequest = requestNumber;
+      context.updateData((data) => applyEntitlement(data, entitlement, getNow()));
+    }
+  }
+
+  async function checkEntitlement(): Promise<void> {
+    const requestNumber = ++requestCount;
+    const answer = await awaitEntitlement(billing.getEntitlement());
+    if (answer) {
+      applyAnswer(answer, requestNumber);
+      return;
+    }
+    context.updateData((data) => {
+      const entitlement = getOfflineEntitlement(data.entitlement, getNow());
+      return entitlement === data.entitlement
+        ? data
+        : applyEntitlement(data, entitlement, getNow());
+    });
+  }
+
+  return {
+    checkEntitlement,
+
+    async purchaseSubscription() {
+      const outcome = await billing.purchaseSubscription().catch(() => 'unavailable' as const);
+      if (outcome !== 'purchased') {
+        return outcome;
+      }
+      await checkEntitlement();
+      onChange();
+      return context.getData().entitlement.voyager ? 'purchased' : 'pending';
+    },
+
+    async restorePurchases() {
+      const entitlement = await billing.restorePurchases().catch(() => null);
+      if (entitlement === null) {
+        return 'unavailable';
+      }
+      applyAnswer(entitlement, ++requestCount);
+      onChange();
+      return entitlement.voyager ? 'restored' : 'nothingToRestore';
+    },
+  };
+}
