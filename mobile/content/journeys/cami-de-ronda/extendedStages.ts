@@ -7,8 +7,8 @@ export const extendedStages: StageContent[] = [
     lengthM: 21900,
     story: {
       en: 'You cross the Ter into a town of straight medieval streets that meet at an arcaded square. The kings of Aragon kept a palace here, on the border with the counts of Empúries. Overhead lies the bare Montgrí. People call its outline the sleeping bishop, and say that the castle is the ring on his folded hands.',
-      es: 'Cruzas el Ter y entras en una villa de calles medievales rectas que confluyen en una plaza porticada. Los reyes de Aragón tenían aquí un palacio, en la frontera con el condado de Empúries. Encima se tiende el Montgrí, pelado. Dicen que su silueta es un obispo dormido, y el castillo, el anillo de sus manos cruzadas.',
-      ca: 'Travesses el Ter i entres en una vila de carrers medievals ben drets que van a parar a una plaça porxada. Els comtes reis hi tenien un palau, a la frontera amb el comtat d’Empúries. Al damunt jeu el Montgrí, pelat. Diuen que la silueta és un bisbe adormit, i el castell, l’anell de les mans plegades.',
+      es: 'Cruzas el Ter y entras en una villa de calles medievales rectas que confluyen en una plaza porticada. Los reyes de Aragón tenían aquí un palacio, en la frontera con el condado de Empúries. Por encima se extiende el Montgrí, pelado. Dicen que su silueta es un obispo dormido, y el castillo, el anillo de sus manos cruzadas.',
+      ca: 'Travesses el Ter i entres en una vila de carrers medievals ben rectes que van a parar a una plaça porxada. Els comtes reis hi tenien un palau, a la frontera amb el comtat d’Empúries. Al damunt jeu el Montgrí, pelat. Diuen que la silueta és un bisbe adormit, i el castell, l’anell de les mans plegades.',
     },
     sights: [
       {
@@ -27,8 +27,8 @@ export const extendedStages: StageContent[] = [
         name: { en: 'Pals', es: 'Pals', ca: 'Pals' },
         text: {
           en: 'Lanes of golden stone climb to the round Torre de les Hores. Rice grows on the old marshes below.',
-          es: 'Las callejas de piedra dorada suben hasta la redonda Torre de les Hores. Abajo, en las antiguas marismas, crece el arroz.',
-          ca: 'Els carrerons de pedra daurada pugen fins a la rodona torre de les Hores. A baix, als antics aiguamolls, hi creix l’arròs.',
+          es: 'Las callejas de piedra dorada suben hasta la Torre de les Hores, de planta circular. Abajo, en las antiguas marismas, crece el arroz.',
+          ca: 'Els carrerons de pedra daurada pugen fins a la torre de les Hores, de planta rodona. A baix, als antics aiguamolls, hi creix l’arròs.',
         },
       },
       {
@@ -66,9 +66,9 @@ export const extendedStages: StageContent[] = [
         offsetM: 19800,
         name: { en: 'Gualta bridge', es: 'Puente de Gualta', ca: 'Pont de Gualta' },
         text: {
-          en: 'Low stone arches, some four centuries old, cross the old bed of the Daró. Only walkers and cyclists use them now.',
-          es: 'Unos arcos bajos de piedra, de unos cuatro siglos, salvan el viejo cauce del Daró. Hoy solo se cruzan a pie o en bicicleta.',
-          ca: 'Uns arcs baixos de pedra, d’uns quatre segles, salven el llit vell del Daró. Avui només s’hi passa a peu o en bicicleta.',
+          en: 'Low stone arches, some four centuries old, cross the old bed of the Daró. The paving still shows the ruts of carts.',
+          es: 'Unos arcos bajos de piedra, de unos cuatro siglos, salvan el viejo cauce del Daró. En el empedrado aún se ven las roderas de los carros.',
+          ca: 'Uns arcs baixos de pedra, d’uns quatre segles, salven el llit vell del Daró. A l’empedrat encara es veuen les roderes dels carros.',
         },
       },
     ],
@@ -79,8 +79,8 @@ export const extendedStages: StageContent[] = [
     lengthM: 19500,
     story: {
       en: 'The path gives you back to the sea at a little beach where boats once unloaded salt. L’Escala still cures anchovies in it, layer by layer. Just along the shore is Empúries, where Greek sailors landed twenty-six centuries ago and decided to stay. The gulf of Roses curves away to the north. This is far enough; take off your shoes.',
-      es: 'El camino te devuelve al mar en una playita donde las barcas descargaban la sal. En L’Escala aún se curan con ella las anchoas, capa a capa. Un poco más allá está Empúries, donde unos navegantes griegos desembarcaron hace veintiséis siglos y decidieron quedarse. El golfo de Roses se curva hacia el norte. Hasta aquí basta; descálzate.',
-      ca: 'El camí et torna al mar en una platgeta on les barques descarregaven la sal. A l’Escala encara hi confiten les anxoves, capa sobre capa. Una mica més enllà hi ha Empúries, on uns navegants grecs van desembarcar fa vint-i-sis segles i van decidir quedar-se. El golf de Roses es corba cap al nord. Ja n’hi ha prou; descalça’t.',
+      es: 'El camino te devuelve al mar en una playita donde las barcas descargaban la sal. En L’Escala aún se curan con ella las anchoas, capa a capa. Un poco más allá está Empúries, donde unos navegantes griegos desembarcaron hace veintiséis siglos y decidieron quedarse. El golfo de Roses se curva hacia el norte. Ya has llegado; descálzate.',
+      ca: 'El camí et torna al mar en una platgeta on les barques descarregaven la sal. A l’Escala encara hi confiten les anxoves, capa sobre capa. Una mica més enllà hi ha Empúries, on uns navegants grecs van desembarcar fa vint-i-sis segles i van decidir quedar-se. El golf de Roses es corba cap al nord. Ja hi ets; descalça’t.',
     },
     sights: [
       {
@@ -110,7 +110,7 @@ export const extendedStages: StageContent[] = [
         text: {
           en: 'Kermes oak and rosemary cover a table of limestone. The same rock dips under the sea and comes up as the Medes Islands.',
           es: 'Coscoja y romero cubren una meseta caliza. La misma roca se hunde en el mar y reaparece en las islas Medes.',
-          ca: 'El garric i el romaní cobreixen una taula calcària. La mateixa roca s’enfonsa al mar i torna a sortir a les illes Medes.',
+          ca: 'El garric i el romaní cobreixen un planell calcari. La mateixa roca s’enfonsa al mar i torna a sortir a les illes Medes.',
         },
       },
       {
@@ -120,7 +120,7 @@ export const extendedStages: StageContent[] = [
         text: {
           en: 'The cliff drops about a hundred metres, straight into the water. The windy point takes the full force of the tramuntana.',
           es: 'El acantilado cae a plomo unos cien metros sobre el agua. Aquí la tramontana sopla con toda su fuerza.',
-          ca: 'El penya-segat cau a plom uns cent metres fins a l’aigua. Aquí la tramuntana hi pica amb tota la força.',
+          ca: 'El penya-segat cau a plom uns cent metres fins a l’aigua. Aquí la tramuntana bufa amb tota la força.',
         },
       },
       {

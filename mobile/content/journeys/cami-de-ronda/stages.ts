@@ -8,7 +8,7 @@ export const stages: StageContent[] = [
     story: {
       en: 'You arrive along the curve of the bay as the trawlers come home, trailing gulls. On weekday afternoons their catch is auctioned beside the quay, above all the red prawn, hauled up from deep canyons offshore. The town was founded as a royal port in 1279. Nets still lie spread on the ground, waiting to be mended.',
       es: 'Llegas por la curva de la bahía cuando vuelven los arrastreros, con su estela de gaviotas. Las tardes de diario se subasta la pesca en la lonja, sobre todo la gamba roja, que sube de hondos cañones submarinos. La villa nació como puerto real en 1279. En el muelle aún se tienden las redes para remendarlas.',
-      ca: 'Arribes per la corba de la badia quan tornen les barques d’arrossegament, amb un seguici de gavians. Els dies feiners, a la tarda, se subhasta el peix a la llotja, sobretot la gamba vermella, que ve de canyons submarins molt fondos. La vila va néixer com a port reial el 1279. Al moll encara s’hi estenen les xarxes per remendar-les.',
+      ca: 'Arribes per la corba de la badia quan tornen les barques d’arrossegament, amb un seguici de gavians. Els dies feiners, a la tarda, se subhasta el peix a la llotja, sobretot la gamba vermella, que ve de canyons submarins molt fondos. La vila va néixer com a port reial el 1279. Al moll encara s’estenen les xarxes per adobar-les.',
     },
     sights: [
       {
@@ -68,7 +68,7 @@ export const stages: StageContent[] = [
         text: {
           en: 'A round tower built against corsairs stands where the coves end and the bay of Palamós begins.',
           es: 'Una torre redonda, levantada contra los corsarios, marca el final de las calas y el comienzo de la bahía de Palamós.',
-          ca: 'Una torre rodona, aixecada contra els corsaris, marca on s’acaben les cales i comença la badia de Palamós.',
+          ca: 'Una torre rodona, aixecada contra els corsaris, marca el final de les cales i l’inici de la badia de Palamós.',
         },
       },
     ],
@@ -100,7 +100,7 @@ export const stages: StageContent[] = [
         text: {
           en: 'Vaulted fishermen’s huts with brightly painted doors stand right on the shingle. There have been huts here since the sixteenth century.',
           es: 'Las barracas de pescadores, con bóveda y puertas de colores, se asientan sobre los guijarros. Las hay aquí desde el siglo XVI.',
-          ca: 'Les barraques de pescadors, amb volta i portes de colors, seuen arran dels còdols. N’hi ha des del segle XVI.',
+          ca: 'Les barraques de pescadors, amb volta i portes de colors, s’arrengleren arran dels còdols. N’hi ha des del segle XVI.',
         },
       },
       {
@@ -146,7 +146,7 @@ export const stages: StageContent[] = [
     story: {
       en: 'You climb past watchtowers and the arcaded houses of those who sailed to Cuba and came home rich. At the top is what remains of the castle. From its battlements you can see the long beach of Pals, the Medes Islands and the Pyrenees. Behind you, fold after fold of pine hides the coves you walked, one by one.',
       es: 'Subes entre torres de defensa y casas de indianos, los que se fueron a Cuba y volvieron ricos. Arriba espera lo que queda del castillo. Desde las almenas se ven la larga playa de Pals, las islas Medes y los Pirineos. A tu espalda, los pinares esconden, pliegue tras pliegue, las calas que has recorrido una a una.',
-      ca: 'Puges entre torres de defensa i cases d’indians, els qui van marxar a Cuba i en van tornar rics. A dalt t’espera el que queda del castell. Des dels merlets es veuen la llarga platja de Pals, les illes Medes i el Pirineu. Darrere teu, les pinedes amaguen, plec rere plec, les cales que has resseguit una per una.',
+      ca: 'Puges entre torres de defensa i cases d’indians, els qui van anar a Cuba i en van tornar rics. A dalt t’espera el que queda del castell. Des dels merlets es veuen la llarga platja de Pals, les illes Medes i el Pirineu. Darrere teu, les pinedes amaguen, plec rere plec, les cales que has resseguit una per una.',
     },
     sights: [
       {
@@ -159,7 +159,7 @@ export const stages: StageContent[] = [
         },
         text: {
           en: 'The light has shone from this cliff since 1857. It shares the top with a medieval watchtower and an Iberian settlement.',
-          es: 'El faro alumbra desde este acantilado desde 1857. Comparte la cima con una torre de vigía medieval y un poblado ibérico.',
+          es: 'El faro alumbra en este acantilado desde 1857. Comparte la cima con una torre de vigía medieval y un poblado ibérico.',
           ca: 'El far fa llum des d’aquest penya-segat d’ençà del 1857. Comparteix el cim amb una torre de guaita medieval i un poblat ibèric.',
         },
       },

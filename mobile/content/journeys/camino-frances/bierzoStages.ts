@@ -48,7 +48,7 @@ export const bierzoStages: StageContent[] = [
         name: { en: 'Pieros', es: 'Pieros', ca: 'Pieros' },
         text: {
           en: 'The flat hill to your left is Castro Ventosa, linked to ancient Bergidum, from which El Bierzo takes its name.',
-          es: 'El cerro llano de tu izquierda es Castro Ventosa, asociado a la antigua Bergidum, que dio nombre al Bierzo.',
+          es: 'El cerro llano que tienes a la izquierda es Castro Ventosa, asociado a la antigua Bergidum, que dio nombre al Bierzo.',
           ca: 'El turó pla que tens a l’esquerra és Castro Ventosa, associat a l’antiga Bergidum, que va donar nom al Bierzo.',
         },
       },
@@ -61,7 +61,7 @@ export const bierzoStages: StageContent[] = [
     story: {
       en: 'The last great climb ends at 1,300 metres, in Galicia, and often above the clouds. Round stone pallozas crouch under thatch beside a church founded in the 9th century. Its priest, Elías Valiña, is buried there. In the 1980s he set out with tins of road paint and marked the way with the yellow arrows you have followed since the Pyrenees.',
       es: 'La última gran subida termina a 1300 metros, en Galicia y a menudo sobre las nubes. Las pallozas, redondas y con techo de paja, se agrupan junto a una iglesia fundada en el siglo IX. Allí está enterrado su párroco, Elías Valiña. En los años ochenta salió con botes de pintura de carretera y trazó las flechas amarillas que sigues desde los Pirineos.',
-      ca: 'L’última gran pujada s’acaba a 1.300 metres, a Galícia i sovint per sobre dels núvols. Les pallozas, rodones i amb sostre de palla, s’apleguen vora una església fundada al segle IX. Hi és enterrat el rector, Elías Valiña. Als anys vuitanta va sortir amb pots de pintura de carretera i va traçar les fletxes grogues que segueixes des dels Pirineus.',
+      ca: 'L’última gran pujada s’acaba a 1.300 metres, a Galícia i sovint per sobre dels núvols. Les pallozas, rodones i amb teulada de palla, s’apleguen vora una església fundada al segle IX. Hi està enterrat el seu rector, Elías Valiña. Als anys vuitanta va sortir amb pots de pintura de carretera i va traçar les fletxes grogues que segueixes des dels Pirineus.',
     },
     sights: [
       {
@@ -123,7 +123,7 @@ export const bierzoStages: StageContent[] = [
     story: {
       en: 'You come down through cattle pastures into a deep green valley. Triacastela means three castles. None survives, but all three are carved on the church tower. Medieval pilgrims each picked up a piece of limestone here and carried it for days, to the kilns that made mortar for the cathedral. In that way, they helped to build the place they were walking to.',
       es: 'Bajas entre prados de vacas hasta un valle hondo y verde. De los tres castillos que dan nombre a Triacastela no queda ninguno, pero los tres están tallados en la torre de la iglesia. Los peregrinos medievales recogían aquí una piedra caliza y la cargaban durante días hasta los hornos de cal de la catedral. Así ayudaban a construir el lugar al que iban.',
-      ca: 'Baixes entre prats de vaques fins a una vall fonda i verda. Dels tres castells que donen nom a Triacastela no en queda cap, però tots tres són esculpits al campanar. Els pelegrins medievals hi recollien una pedra calcària i la carregaven durant dies fins als forns de calç de la catedral. Així ajudaven a construir el lloc on anaven.',
+      ca: 'Baixes entre prats de vaques fins a una vall fonda i verda. Dels tres castells que donen nom a Triacastela no en queda cap, però tots tres estan esculpits al campanar. Els pelegrins medievals hi recollien una pedra calcària i la carregaven durant dies fins als forns de calç de la catedral. Així ajudaven a construir el lloc on anaven.',
     },
     sights: [
       {
@@ -143,7 +143,7 @@ export const bierzoStages: StageContent[] = [
         text: {
           en: 'A last sharp ramp reaches 1,335 metres, the highest point of the way in Galicia.',
           es: 'Un último repecho alcanza los 1335 metros, el punto más alto del Camino en Galicia.',
-          ca: 'Un últim pendent arriba als 1.335 metres, el punt més alt del Camí a Galícia.',
+          ca: 'Una última rampa arriba als 1.335 metres, el punt més alt del Camí a Galícia.',
         },
       },
       {
@@ -153,7 +153,7 @@ export const bierzoStages: StageContent[] = [
         text: {
           en: 'The hamlet is named for its birches. Past the tiny chapel of San Pedro, the long descent begins.',
           es: 'La aldea toma el nombre de los abedules. Tras la diminuta capilla de San Pedro empieza el largo descenso.',
-          ca: 'El llogaret pren el nom dels bedolls. Passada la menuda capella de San Pedro comença la llarga baixada.',
+          ca: 'El llogaret pren el nom dels bedolls. Passada la capelleta de San Pedro comença la llarga baixada.',
         },
       },
       {
@@ -175,7 +175,7 @@ export const bierzoStages: StageContent[] = [
     story: {
       en: 'A flight of steps leads to the Rúa Maior, and the street climbs on towards the one remaining tower of the castle. Alfonso IX, who founded the town, died here in 1230 on his way to Santiago. Many people begin in Sarria, so the path will be busier now, and their boots very clean. Five stages remain.',
       es: 'Una escalinata lleva a la Rúa Maior, y la calle sigue subiendo hacia la única torre que queda del castillo. Alfonso IX, fundador de la villa, murió aquí en 1230, camino de Santiago. Mucha gente empieza en Sarria, así que desde ahora habrá más compañía y botas muy limpias. Te quedan cinco etapas.',
-      ca: 'Una escalinata mena a la Rúa Maior, i el carrer continua pujant cap a l’única torre que queda del castell. Alfons IX, fundador de la vila, hi va morir el 1230, de camí cap a Santiago. Molta gent comença a Sarria, així que a partir d’ara hi haurà més companyia i botes molt netes. Et queden cinc etapes.',
+      ca: 'Una escalinata mena a la Rúa Maior, i el carrer continua pujant cap a l’única torre que queda del castell. Alfons IX, fundador de la vila, hi va morir el 1230, de camí cap a Santiago. Molta gent comença a Sarria, de manera que a partir d’ara hi haurà més companyia i botes molt netes. Et queden cinc etapes.',
     },
     sights: [
       {
@@ -195,7 +195,7 @@ export const bierzoStages: StageContent[] = [
         text: {
           en: 'The valley of Sarria comes into view. You start down towards it through a tunnel of chestnut, oak and birch.',
           es: 'Aparece la vega de Sarria. Empiezas a bajar hacia ella por un túnel de castaños, robles y abedules.',
-          ca: 'Apareix la plana de Sarria. Hi comences a baixar per un túnel de castanyers, roures i bedolls.',
+          ca: 'Apareix la plana de Sarria. Comences a baixar-hi per un túnel de castanyers, roures i bedolls.',
         },
       },
       {

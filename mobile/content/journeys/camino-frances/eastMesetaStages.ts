@@ -9,7 +9,7 @@ export const eastMesetaStages: StageContent[] = [
     story: {
       en: 'This is the Meseta: wheat, larks and a great deal of sky. Hornillos del Camino lies in a fold of it, a single street running east to west, because the road came first. A cockerel tops the fountain by the church. Villagers say that Napoleon’s soldiers hid stolen poultry in their drums, until one bird crowed.',
       es: 'Esto es la Meseta: trigo, alondras y muchísimo cielo. Hornillos del Camino cabe en uno de sus pliegues, una sola calle de este a oeste, porque primero fue el camino. Un gallo remata la fuente, junto a la iglesia. Cuentan que unos soldados de Napoleón escondieron en sus tambores las aves robadas, hasta que una cantó.',
-      ca: 'Això és la Meseta: blat, aloses i moltíssim cel. Hornillos del Camino cap en un dels seus plecs, un sol carrer de llevant a ponent, perquè primer hi va haver el camí. Un gall corona la font, al costat de l’església. Expliquen que uns soldats de Napoleó van amagar l’aviram robat dins els tambors, fins que un gall va cantar.',
+      ca: 'Això és la Meseta: blat, aloses i moltíssim cel. Hornillos del Camino cap en un dels seus plecs, un sol carrer de llevant a ponent, perquè primer hi va haver el camí. Un gall corona la font, al costat de l’església. Expliquen que uns soldats de Napoleó van amagar l’aviram robada dins els tambors, fins que un gall va cantar.',
     },
     sights: [
       {
@@ -32,7 +32,7 @@ export const eastMesetaStages: StageContent[] = [
         },
         text: {
           en: 'You cross the Arlanzón among poplars and leave the river of Burgos behind. Tardajos, a village on a Roman road, is next.',
-          es: 'Cruzas el Arlanzón entre chopos y dejas atrás el río de Burgos. Sigue Tardajos, nacido junto a una calzada romana.',
+          es: 'Cruzas el Arlanzón entre chopos y dejas atrás el río de Burgos. Después viene Tardajos, nacido junto a una calzada romana.',
           ca: 'Travesses l’Arlanzón entre pollancres i deixes enrere el riu de Burgos. Després ve Tardajos, nascut vora una via romana.',
         },
       },
@@ -47,7 +47,7 @@ export const eastMesetaStages: StageContent[] = [
         text: {
           en: 'Past the fountain and a small chapel, the track starts up towards the first of the high, bare plateaus.',
           es: 'Pasadas la fuente y una pequeña ermita, la pista empieza a subir al primer páramo.',
-          ca: 'Passada la font i una petita ermita, la pista comença a pujar cap al primer altiplà.',
+          ca: 'Passades la font i una petita ermita, la pista comença a pujar cap al primer altiplà.',
         },
       },
       {
@@ -56,8 +56,8 @@ export const eastMesetaStages: StageContent[] = [
         name: { en: 'Cuesta de Matamulos', es: 'Cuesta de Matamulos', ca: 'Cuesta de Matamulos' },
         text: {
           en: 'The plateau ends in a slope called the mule-killer. From its lip you see the whole white track to Hornillos.',
-          es: 'El páramo acaba en una cuesta que se ganó el nombre. Desde el borde ves toda la pista blanca hasta Hornillos.',
-          ca: 'L’altiplà s’acaba en la costa que matava les mules. Des del caire veus tota la pista blanca fins a Hornillos.',
+          es: 'El páramo acaba en una cuesta que hace honor a su nombre. Desde el borde ves toda la pista blanca hasta Hornillos.',
+          ca: 'L’altiplà s’acaba en una costa amb fama de matar mules. Des del caire veus tota la pista blanca fins a Hornillos.',
         },
       },
     ],
@@ -68,8 +68,8 @@ export const eastMesetaStages: StageContent[] = [
     lengthM: 19900,
     story: {
       en: 'You have had the ruined castle in view for the last hour, alone on its bare hill. Castrojeriz curls around the foot of it, along one of the longest streets on the Camino. The first church is Santa María del Manzano, Our Lady of the Apple Tree, whose miracles King Alfonso the Wise set to music in the 13th century.',
-      es: 'Llevas una hora viendo el castillo en ruinas, solo en su cerro pelado. Castrojeriz se curva a sus pies, a lo largo de una de las calles más largas del Camino. La primera iglesia que encuentras es Santa María del Manzano, cuyos milagros cantó Alfonso X el Sabio en sus cantigas, allá por el siglo XIII.',
-      ca: 'Fa una hora que veus el castell en ruïnes, tot sol dalt del turó pelat. Castrojeriz es corba als seus peus, al llarg d’un dels carrers més llargs del Camí. La primera església que trobes és Santa María del Manzano, la Mare de Déu de la pomera, de qui Alfons el Savi va cantar els miracles al segle XIII.',
+      es: 'Llevas una hora viendo el castillo en ruinas, solo en su cerro pelado. Castrojeriz se curva a sus pies, siguiendo una de las calles más largas del Camino. La primera iglesia que encuentras es Santa María del Manzano, cuyos milagros cantó Alfonso X el Sabio en sus cantigas, allá por el siglo XIII.',
+      ca: 'Fa una hora que veus el castell en ruïnes, tot sol dalt del turó pelat. Castrojeriz es corba als seus peus, resseguint un dels carrers més llargs del Camí. La primera església que trobes és Santa María del Manzano, la Mare de Déu de la Pomera, els miracles de la qual va cantar Alfons el Savi al segle XIII.',
     },
     sights: [
       {

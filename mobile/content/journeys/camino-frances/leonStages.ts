@@ -192,7 +192,7 @@ export const leonStages: StageContent[] = [
         name: { en: 'Cruz de Ferro', es: 'Cruz de Ferro', ca: 'Cruz de Ferro' },
         text: {
           en: 'A small iron cross tops a tall pole, on a mound of stones. Pilgrims carry one from home and leave it here.',
-          es: 'Una pequeña cruz de hierro remata un alto poste, sobre un montón de piedras. Cada peregrino trae una de casa y la deja aquí.',
+          es: 'Una pequeña cruz de hierro remata un alto poste, sobre un montón de piedras. Cada peregrino trae la suya de casa y la deja aquí.',
           ca: 'Una petita creu de ferro corona un pal alt, damunt d’un munt de pedres. Cada pelegrí en porta una de casa i la deixa aquí.',
         },
       },
@@ -203,7 +203,7 @@ export const leonStages: StageContent[] = [
         text: {
           en: 'In this abandoned village, a rough refuge became known for ringing a bell to guide pilgrims through the fog.',
           es: 'En este pueblo abandonado, un humilde refugio se hizo famoso por tocar la campana para guiar a los peregrinos en la niebla.',
-          ca: 'En aquest poble abandonat, un refugi humil es va fer famós per tocar la campana per guiar els pelegrins entre la boira.',
+          ca: 'En aquest poble abandonat, un refugi humil es va fer famós perquè tocava la campana per guiar els pelegrins entre la boira.',
         },
       },
       {
@@ -212,8 +212,8 @@ export const leonStages: StageContent[] = [
         name: { en: 'El Acebo', es: 'El Acebo', ca: 'El Acebo' },
         text: {
           en: 'Wooden balconies overhang the street. The villagers were excused taxes for marking the snowy road with stakes.',
-          es: 'Los corredores de madera vuelan sobre la calle. Sus vecinos no pagaban tributos a cambio de señalar con estacas el camino nevado.',
-          ca: 'Els balcons de fusta volen sobre el carrer. Els veïns no pagaven tributs a canvi de marcar amb estaques el camí nevat.',
+          es: 'Los corredores de madera vuelan sobre la calle. Sus vecinos estaban exentos de tributos a cambio de señalar con estacas el camino nevado.',
+          ca: 'Els balcons de fusta sobresurten damunt el carrer. Els veïns estaven exempts de tributs a canvi de marcar amb estaques el camí nevat.',
         },
       },
       {
@@ -223,7 +223,7 @@ export const leonStages: StageContent[] = [
         text: {
           en: 'A stone bridge leads into the village. In summer, the river Meruelo is dammed below it for swimming.',
           es: 'Un puente de piedra da entrada al pueblo. En verano represan el Meruelo a sus pies para bañarse.',
-          ca: 'Un pont de pedra dona entrada al poble. A l’estiu hi embassen el Meruelo a sota per banyar-s’hi.',
+          ca: 'Un pont de pedra dona entrada al poble. A l’estiu embassen el Meruelo just a sota per banyar-s’hi.',
         },
       },
       {

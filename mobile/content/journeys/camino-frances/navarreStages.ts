@@ -7,7 +7,7 @@ export const navarreStages: StageContent[] = [
     name: { en: 'Puente la Reina', es: 'Puente la Reina', ca: 'Puente la Reina' },
     lengthM: 23900,
     story: {
-      en: 'The road from Aragon has joined yours, and the Calle Mayor runs straight as a rule to the river. There stands the bridge that gave the town its name, built in the 11th century at the wish of a queen, though no one is sure which. On a still evening, its six arches and their reflections make six circles in the Arga.',
+      en: 'The road from Aragon has joined yours, and the Calle Mayor runs dead straight to the river. There stands the bridge that gave the town its name, built in the 11th century at the wish of a queen, though no one is sure which. On a still evening, its six arches and their reflections make six circles in the Arga.',
       es: 'El camino de Aragón ya se ha unido al tuyo, y la calle Mayor va recta hasta el río. Allí está el puente que dio nombre a la villa, levantado en el siglo XI por deseo de una reina, aunque no se sabe bien cuál. En las tardes sin viento, sus seis arcos y sus reflejos dibujan seis círculos en el Arga.',
       ca: 'El camí d’Aragó ja s’ha unit al teu, i el carrer Major va de dret fins al riu. Allà hi ha el pont que va donar nom a la vila, bastit al segle XI per desig d’una reina, tot i que no se sap ben bé quina. Els capvespres sense vent, els sis arcs i el seu reflex dibuixen sis cercles a l’Arga.',
     },
@@ -70,8 +70,8 @@ export const navarreStages: StageContent[] = [
         name: { en: 'Mañeru', es: 'Mañeru', ca: 'Mañeru' },
         text: {
           en: 'A wine village with coats of arms over its doors. Vines and olives line the path out.',
-          es: 'Un pueblo de vino, con escudos sobre las puertas. A la salida te acompañan viñas y olivos.',
-          ca: 'Un poble de vi, amb escuts damunt les portes. A la sortida t’acompanyen vinyes i oliveres.',
+          es: 'Un pueblo vinatero, con escudos sobre las puertas. A la salida te acompañan viñas y olivos.',
+          ca: 'Un poble vinater, amb escuts damunt les portes. A la sortida t’acompanyen vinyes i oliveres.',
         },
       },
       {
@@ -113,7 +113,7 @@ export const navarreStages: StageContent[] = [
     story: {
       en: 'After hours of empty farmland, Los Arcos appears only at the last moment. Its long street opens into a small square, where café tables stand under the Renaissance tower of Santa María. The church is sober outside and gilded or painted on almost every surface within. Beside it, the Portal de Castilla frames the way west.',
       es: 'Tras horas de campos vacíos, Los Arcos no aparece hasta el último momento. Su calle larga desemboca en una plaza pequeña, con mesas al pie de la torre renacentista de Santa María. La iglesia, sobria por fuera, está dorada o pintada por dentro casi palmo a palmo. Al lado, el Portal de Castilla enmarca el camino hacia el oeste.',
-      ca: 'Després d’hores de camps buits, Los Arcos no apareix fins a l’últim moment. El carrer llarg desemboca en una placeta, amb taules al peu del campanar renaixentista de Santa María. L’església, sòbria per fora, és daurada o pintada per dins gairebé pam a pam. Al costat, el Portal de Castella emmarca el camí cap a ponent.',
+      ca: 'Després d’hores de camps buits, Los Arcos no apareix fins a l’últim moment. El carrer llarg desemboca en una placeta, amb taules al peu del campanar renaixentista de Santa María. L’església, sòbria per fora, està daurada o pintada per dins gairebé pam a pam. Al costat, el Portal de Castella emmarca el camí cap a ponent.',
     },
     sights: [
       {
@@ -162,7 +162,7 @@ export const navarreStages: StageContent[] = [
     lengthM: 27600,
     story: {
       en: 'A long stone bridge carries you over the Ebro into the capital of La Rioja. The Rúa Vieja runs above old wine cellars to the church of Santiago, where a giant game of the goose is laid into the paving, its squares marked with places on the Camino. In Calle Laurel, each bar is known for one small dish.',
-      es: 'Un largo puente de piedra te lleva sobre el Ebro a la capital de La Rioja. La Rúa Vieja pasa por encima de antiguos calados de vino camino de la iglesia de Santiago, donde un enorme juego de la oca ocupa el suelo, con lugares del Camino en sus casillas. En la calle Laurel, cada bar tiene su pincho.',
+      es: 'Un largo puente de piedra te lleva sobre el Ebro a la capital de La Rioja. La Rúa Vieja pasa sobre antiguos calados de vino y llega a la iglesia de Santiago, donde un enorme juego de la oca ocupa el suelo, con lugares del Camino en sus casillas. En la calle Laurel, cada bar tiene su pincho.',
       ca: 'Un llarg pont de pedra et porta per sobre l’Ebre a la capital de la Rioja. La Rúa Vieja passa damunt de cellers antics cap a l’església de Santiago, on un enorme joc de l’oca ocupa el paviment, amb indrets del Camí a les caselles. Al carrer Laurel, cada bar té la seva tapa.',
     },
     sights: [

@@ -81,7 +81,7 @@ export const pyreneesStages: StageContent[] = [
         text: {
           en: 'Water runs in channels past white houses with steep roofs. Hemingway stayed here to fish for trout.',
           es: 'El agua corre por canalillos ante casas blancas de tejado empinado. Hemingway se alojaba aquí para pescar truchas.',
-          ca: 'L’aigua corre per regs davant de cases blanques de teulada dreta. Hemingway s’hi estava per pescar truites.',
+          ca: 'L’aigua corre per regs davant de cases blanques de teulada molt inclinada. Hemingway s’hi estava per pescar truites.',
         },
       },
       {
@@ -123,7 +123,7 @@ export const pyreneesStages: StageContent[] = [
     story: {
       en: 'You walk in beneath the ramparts and over the drawbridge of the Portal de Francia. Pamplona, Iruña in Basque, is the first city of the way and the old capital of the kingdom of Navarre. Behind the cathedral’s plain front is a Gothic cloister as fine as lace. By evening, the narrow streets fill with people eating pintxos.',
       es: 'Llegas al pie de las murallas y entras por el puente levadizo del Portal de Francia. Pamplona, Iruña en euskera, es la primera ciudad del Camino y la antigua capital del reino de Navarra. Tras la sobria fachada de la catedral se esconde un claustro gótico fino como un encaje. Al caer la tarde, las calles estrechas se llenan de gente que sale de pinchos.',
-      ca: 'Arribes al peu de les muralles i entres pel pont llevadís del Portal de França. Pamplona, Iruña en basc, és la primera ciutat del Camí i l’antiga capital del regne de Navarra. Darrere la façana sòbria de la catedral s’amaga un claustre gòtic fi com una punta de coixí. Al vespre, els carrers estrets s’omplen de gent que surt a fer pintxos.',
+      ca: 'Arribes al peu de les muralles i entres pel pont llevadís del Portal de França. Pamplona, Iruña en basc, és la primera ciutat del Camí i l’antiga capital del regne de Navarra. Darrere la façana sòbria de la catedral s’amaga un claustre gòtic fi com una punta de coixí. Al vespre, els carrers estrets s’omplen de gent que surt a menjar pintxos.',
     },
     sights: [
       {

@@ -8,8 +8,8 @@ export const riojaStages: StageContent[] = [
     lengthM: 29000,
     story: {
       en: 'Nájera is pressed between the river Najerilla and a wall of red cliffs. The story goes that a king followed his falcon into a cave here and found a statue of the Virgin, with a bell, a lamp and a jar of lilies. The monastery of Santa María la Real is built against that cave, and kings of Navarre lie at its mouth.',
-      es: 'Nájera se aprieta entre el Najerilla y una pared de peñas rojas. Cuentan que un rey entró tras su halcón en una cueva y halló una imagen de la Virgen, con una campana, una lámpara y una jarra de azucenas. El monasterio de Santa María la Real se levantó contra esa cueva, y a su entrada descansan reyes de Navarra.',
-      ca: 'Nájera s’encaixa entre el Najerilla i una paret de cingles vermells. Expliquen que un rei va entrar en una cova darrere el seu falcó i hi va trobar una Mare de Déu, amb una campana, una llàntia i un gerro de lliris. El monestir de Santa María la Real es va bastir contra aquella cova, i a l’entrada hi reposen reis de Navarra.',
+      es: 'Nájera se aprieta entre el Najerilla y una pared de peñas rojas. Cuentan que un rey entró tras su halcón en una cueva y halló una imagen de la Virgen, con una campana, una lámpara y una jarra de azucenas. El monasterio de Santa María la Real se levantó adosado a esa cueva, y a su entrada descansan reyes de Navarra.',
+      ca: 'Nájera s’encaixa entre el Najerilla i una paret de cingles vermells. Expliquen que un rei va entrar en una cova darrere el seu falcó i hi va trobar una Mare de Déu, amb una campana, una llàntia i un gerro de lliris. El monestir de Santa María la Real es va bastir adossat a aquella cova, i a l’entrada hi reposen reis de Navarra.',
     },
     sights: [
       {
@@ -71,7 +71,7 @@ export const riojaStages: StageContent[] = [
         text: {
           en: 'This one-street village has lodged pilgrims since 1168, when a woman named Isabel founded a hospital for them.',
           es: 'Este pueblo de una sola calle aloja peregrinos desde 1168, cuando doña Isabel fundó un hospital para ellos.',
-          ca: 'Aquest poble d’un sol carrer allotja pelegrins des del 1168, quan una dama anomenada Isabel els va fundar un hospital.',
+          ca: 'Aquest poble d’un sol carrer allotja pelegrins des del 1168, quan una dama anomenada Isabel hi va fundar un hospital per acollir-los.',
         },
       },
       {
@@ -90,7 +90,7 @@ export const riojaStages: StageContent[] = [
         name: { en: 'Cirueña', es: 'Cirueña', ca: 'Cirueña' },
         text: {
           en: 'Past a golf course and the old village, the track unrolls over bare hills. The Sierra de la Demanda fills the south.',
-          es: 'Tras un campo de golf y el pueblo viejo, la pista se desenrolla sobre lomas desnudas. Al sur se alza la sierra de la Demanda.',
+          es: 'Tras un campo de golf y el pueblo viejo, la pista se alarga por lomas desnudas. Al sur se alza la sierra de la Demanda.',
           ca: 'Passat un camp de golf i el poble vell, la pista s’estira per turons pelats. Al sud s’alça la serra de la Demanda.',
         },
       },
@@ -102,8 +102,8 @@ export const riojaStages: StageContent[] = [
     lengthM: 22000,
     story: {
       en: 'You are in Castile now. Belorado sits under a pale cliff, where hermits once lived in caves and a stump of castle remains. Storks nest on the bell gable of Santa María. The town was granted a fair in 1116, one of the oldest recorded in Spain, and life still gathers in its arcaded square, around the bandstand.',
-      es: 'Ya estás en Castilla. Belorado se arrima a un risco claro, con cuevas donde vivieron ermitaños y el muñón de un castillo. Las cigüeñas anidan en la espadaña de Santa María. La villa obtuvo en 1116 una feria, de las más antiguas que se conocen en España, y la vida sigue reuniéndose en su plaza porticada, alrededor del quiosco.',
-      ca: 'Ja ets a Castella. Belorado s’arrecera sota un cingle clar, amb coves on van viure ermitans i les restes d’un castell. Les cigonyes nien a l’espadanya de Santa María. La vila va obtenir el 1116 una fira, de les més antigues que es coneixen a Espanya, i la vida encara s’aplega a la plaça porxada, al voltant del quiosc.',
+      es: 'Ya estás en Castilla. Belorado se arrima a un risco claro, con cuevas donde vivieron ermitaños y los restos de un castillo. Las cigüeñas anidan en la espadaña de Santa María. La villa obtuvo en 1116 una feria, de las más antiguas que se conocen en España, y la vida sigue girando en torno al quiosco de su plaza porticada.',
+      ca: 'Ja ets a Castella. Belorado s’arrecera sota un cingle clar, amb coves on van viure ermitans i les restes d’un castell. Les cigonyes nien a l’espadanya de Santa María. La vila va obtenir el 1116 una fira, de les més antigues que es coneixen a Espanya, i la gent encara s’aplega a la plaça porxada, al voltant del quiosc.',
     },
     sights: [
       {
@@ -127,7 +127,7 @@ export const riojaStages: StageContent[] = [
         text: {
           en: 'The church’s Romanesque font is carved as a whole city, with towers and rows of tiny windows.',
           es: 'La pila bautismal románica de la iglesia está tallada como una ciudad entera, con torres e hileras de ventanitas.',
-          ca: 'La pica baptismal romànica de l’església és esculpida com tota una ciutat, amb torres i rengles de finestretes.',
+          ca: 'La pica baptismal romànica de l’església està esculpida com tota una ciutat, amb torres i rengles de finestretes.',
         },
       },
       {
@@ -136,7 +136,7 @@ export const riojaStages: StageContent[] = [
         name: { en: 'Viloria de Rioja', es: 'Viloria de Rioja', ca: 'Viloria de Rioja' },
         text: {
           en: 'Santo Domingo, the road builder, was born in this quiet village around 1019.',
-          es: 'En este pueblo callado nació hacia 1019 santo Domingo, el constructor de caminos.',
+          es: 'En este pueblo tranquilo nació hacia 1019 santo Domingo, el constructor de caminos.',
           ca: 'En aquest poble tranquil va néixer cap al 1019 sant Domènec, el constructor de camins.',
         },
       },
@@ -169,7 +169,7 @@ export const riojaStages: StageContent[] = [
         text: {
           en: 'Across the valley, the chapel of the Virgen de la Peña is cut into the face of the cliff.',
           es: 'Al otro lado del valle, la ermita de la Virgen de la Peña está excavada en la pared de roca.',
-          ca: 'A l’altra banda de la vall, l’ermita de la Virgen de la Peña és excavada a la paret de roca.',
+          ca: 'A l’altra banda de la vall, l’ermita de la Virgen de la Peña està excavada a la paret de roca.',
         },
       },
       {
@@ -213,9 +213,9 @@ export const riojaStages: StageContent[] = [
     name: { en: 'Burgos', es: 'Burgos', ca: 'Burgos' },
     lengthM: 25800,
     story: {
-      en: 'After the long approach through the suburbs, two spires of pierced white stone rise over the roofs. Burgos cathedral was begun in 1221, and El Cid lies beneath its star-shaped vault. High in the nave, a figure called the Papamoscas opens his mouth as each hour strikes. Outside, a bronze pilgrim rests on a bench, with room beside him.',
-      es: 'Tras la larga entrada por las afueras, dos agujas de piedra blanca y calada asoman sobre los tejados. La catedral de Burgos se empezó en 1221, y el Cid reposa bajo su bóveda estrellada. En lo alto de la nave, el Papamoscas abre la boca al dar las horas. Fuera, un peregrino de bronce descansa en un banco, y a su lado queda sitio.',
-      ca: 'Després de la llarga entrada pels afores, dues agulles de pedra blanca i calada s’alcen sobre les teulades. La catedral de Burgos es va començar el 1221, i el Cid reposa sota la seva volta estrellada. Dalt de la nau, el Papamoscas obre la boca quan toquen les hores. A fora, un pelegrí de bronze seu en un banc, i al costat hi queda lloc.',
+      en: 'After the long approach through the suburbs, two spires of pierced white stone rise over the roofs. Burgos cathedral was begun in 1221, and El Cid lies beneath its star-shaped vault. High in the nave, a figure called the Papamoscas opens his mouth as each hour strikes. Outside, a weary bronze pilgrim rests on a bench.',
+      es: 'Tras la larga entrada por las afueras, dos agujas de piedra blanca y calada asoman sobre los tejados. La catedral de Burgos se empezó en 1221, y el Cid reposa bajo su bóveda estrellada. En lo alto de la nave, el Papamoscas abre la boca al dar las horas. Fuera, un peregrino de bronce descansa, rendido, en un banco.',
+      ca: 'Després de la llarga entrada pels afores, dues agulles de pedra blanca i calada s’alcen sobre les teulades. La catedral de Burgos es va començar el 1221, i el Cid reposa sota la seva volta estrellada. Dalt de la nau, el Papamoscas obre la boca quan toquen les hores. A fora, un pelegrí de bronze reposa, esgotat, en un banc.',
     },
     sights: [
       {

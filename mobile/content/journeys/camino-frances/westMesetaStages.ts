@@ -9,7 +9,7 @@ export const westMesetaStages: StageContent[] = [
     story: {
       en: 'Stone is scarce here, so Terradillos de los Templarios is made of brick and adobe, with straw glinting in the walls. The land once belonged to the Knights Templar. Local legend says that they owned the hen that laid the golden eggs, and buried her on a nearby hill. You are now about halfway to Santiago.',
       es: 'Aquí escasea la piedra, y Terradillos de los Templarios está hecho de ladrillo y adobe, con briznas de paja que brillan en las paredes. Estas tierras fueron de la orden del Temple. Dice la leyenda que los caballeros tenían la gallina de los huevos de oro y la enterraron en el alto de Torbosillo. Estás más o menos a mitad de camino.',
-      ca: 'Aquí la pedra escasseja, i Terradillos de los Templarios és fet de maó i de tova, amb brins de palla que brillen a les parets. Aquestes terres van ser de l’orde del Temple. La llegenda diu que els cavallers tenien la gallina dels ous d’or i la van enterrar en un turó proper. Ets més o menys a mig camí.',
+      ca: 'Aquí la pedra escasseja, i Terradillos de los Templarios està fet de maó i de tova, amb brins de palla que brillen a les parets. Aquestes terres van ser de l’orde del Temple. La llegenda diu que els cavallers tenien la gallina dels ous d’or i la van enterrar en un turó proper. Ets més o menys a mig camí.',
     },
     sights: [
       {
@@ -17,9 +17,9 @@ export const westMesetaStages: StageContent[] = [
         offsetM: 4900,
         name: { en: 'Benevívere', es: 'Benevívere', ca: 'Benevívere' },
         text: {
-          en: 'Only fragments remain of the abbey of good living. Just beyond, you step onto the Roman road from Bordeaux to Astorga.',
-          es: 'De la abadía del buen vivir solo quedan restos. Poco después pisas la calzada romana de Burdeos a Astorga.',
-          ca: 'De l’abadia del bon viure només en queden restes. Poc després trepitges la via romana de Bordeus a Astorga.',
+          en: 'Only fragments remain of the abbey of “good living”. Just beyond, you step onto the Roman road from Bordeaux to Astorga.',
+          es: 'De la abadía del «buen vivir» solo quedan restos. Poco después pisas la calzada romana de Burdeos a Astorga.',
+          ca: 'De l’abadia del «bon viure» només en queden restes. Poc després trepitges la via romana de Bordeus a Astorga.',
         },
       },
       {

@@ -7,8 +7,8 @@ export const extendedStages: StageContent[] = [
     lengthM: 20600,
     story: {
       en: 'This is the one Camino that begins in Santiago, and it is quieter from the first street. Negreira is the market town of the Barcala valley. At its far end, the road passes under three arches of a battlemented gallery, which joins the Pazo do Cotón to its chapel. Nearby, a sculpture remembers the families parted by emigration.',
-      es: 'Este es el único Camino que empieza en Santiago, y se nota más callado desde la primera calle. Negreira es la villa de mercado del valle de A Barcala. A la salida, la calzada pasa bajo los tres arcos de una galería almenada que une el pazo do Cotón con su capilla. Cerca, una escultura recuerda a las familias que separó la emigración.',
-      ca: 'Aquest és l’únic Camí que comença a Santiago, i des del primer carrer ja és més silenciós. Negreira és la vila de mercat de la vall d’A Barcala. A la sortida, el carrer passa sota els tres arcs d’una galeria emmerletada que uneix el Pazo do Cotón amb la seva capella. A prop, una escultura recorda les famílies que l’emigració va separar.',
+      es: 'Este es el único Camino que empieza en Santiago, y es más tranquilo ya desde la primera calle. Negreira es la villa principal del valle de A Barcala. A la salida, la calzada pasa bajo los tres arcos de una galería almenada que une el pazo do Cotón con su capilla. Cerca, una escultura recuerda a las familias que separó la emigración.',
+      ca: 'Aquest és l’únic Camí que comença a Santiago, i des del primer carrer ja és més silenciós. Negreira és la vila principal de la vall d’A Barcala. A la sortida, el carrer passa sota els tres arcs d’una galeria emmerletada que uneix el Pazo do Cotón amb la seva capella. A prop, una escultura recorda les famílies que l’emigració va separar.',
     },
     sights: [
       {
@@ -307,8 +307,8 @@ export const extendedStages: StageContent[] = [
     lengthM: 27600,
     story: {
       en: 'Beyond the harbour, the sanctuary of the Virxe da Barca stands on bare rock, within reach of the spray. Legend says Mary came here in a stone boat to encourage Saint James, and that these great boulders are its sail and rudder. You have walked to Santiago, and on until the land ran out. Find a dry stone and sit. The sea does the moving now.',
-      es: 'Más allá del puerto, el santuario de la Virxe da Barca se alza en la roca desnuda, al alcance de la espuma. Cuenta la leyenda que María llegó en una barca de piedra para animar al apóstol, y que estas peñas son la vela y el timón. Has caminado hasta Santiago, y después hasta quedarte sin tierra. Busca una piedra seca y siéntate. Ahora se mueve el mar.',
-      ca: 'Més enllà del port, el santuari de la Virxe da Barca s’alça sobre la roca nua, a tocar de l’escuma. La llegenda diu que Maria hi va arribar en una barca de pedra per encoratjar l’apòstol, i que aquests rocs en són la vela i el timó. Has caminat fins a Santiago, i després fins on s’acaba la terra. Busca una pedra eixuta i seu. Ara es mou el mar.',
+      es: 'Más allá del puerto, el santuario de la Virxe da Barca se alza en la roca desnuda, al alcance de la espuma. Cuenta la leyenda que María llegó en una barca de piedra para animar al apóstol, y que estas peñas son la vela y el timón. Has caminado hasta Santiago, y después hasta donde acaba la tierra. Busca una piedra seca y siéntate. Ahora le toca moverse al mar.',
+      ca: 'Més enllà del port, el santuari de la Virxe da Barca s’alça sobre la roca nua, a tocar de l’escuma. La llegenda diu que Maria hi va arribar en una barca de pedra per encoratjar l’apòstol, i que aquests rocs en són la vela i el timó. Has caminat fins a Santiago, i després fins on s’acaba la terra. Busca una pedra eixuta i seu. Que es mogui el mar.',
     },
     sights: [
       {
@@ -328,7 +328,7 @@ export const extendedStages: StageContent[] = [
         text: {
           en: 'One of a string of farming hamlets in the pine woods. The arrows here point both ways, as pilgrims walk this stage in either direction.',
           es: 'Una más en un rosario de aldeas entre pinares. Aquí las flechas apuntan a los dos lados, porque la etapa se anda en ambos sentidos.',
-          ca: 'Un més d’un rosari de llogarets entre pinedes. Aquí les fletxes apunten a totes dues bandes, perquè l’etapa es fa en tots dos sentits.',
+          ca: 'Un de tants llogarets escampats entre pinedes. Aquí les fletxes apunten a totes dues bandes, perquè l’etapa es fa en tots dos sentits.',
         },
       },
       {

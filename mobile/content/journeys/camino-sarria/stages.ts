@@ -81,7 +81,7 @@ export const stages: StageContent[] = [
     story: {
       en: 'The gorse and heather of the high ground are behind you. Palas de Rei means the king’s palace, and tradition names the Visigoth Witiza, though no palace has been found. What remains is the Romanesque doorway of San Tirso. Medieval pilgrims gathered in a field here, the Campo dos Romeiros, and set off again in company.',
       es: 'Atrás quedan los tojos y los brezos de la sierra. Palas de Rei debe su nombre a un palacio real, el del visigodo Witiza según la tradición, aunque nadie lo ha encontrado. Lo que sí queda es la portada románica de San Tirso. Los peregrinos medievales se reunían aquí, en el Campo dos Romeiros, para seguir en compañía.',
-      ca: 'Les gatoses i els brucs de la serra queden enrere. Palas de Rei deu el nom a un palau reial, el del visigot Vítiza segons la tradició, tot i que ningú no l’ha trobat. El que sí que en queda és la portalada romànica de San Tirso. Els pelegrins medievals s’aplegaven aquí, al Campo dos Romeiros, per continuar en colla.',
+      ca: 'Les gatoses i els brucs de la serra queden enrere. Palas de Rei deu el nom a un palau reial, el del visigot Vítiza segons la tradició, tot i que ningú no l’ha trobat. El que sí que queda és la portalada romànica de San Tirso. Els pelegrins medievals s’aplegaven aquí, al Campo dos Romeiros, per continuar en colla.',
     },
     sights: [
       {
@@ -125,7 +125,7 @@ export const stages: StageContent[] = [
         text: {
           en: 'Past the little chapel of the Magdalena, the road tops the Serra de Ligonde, which parts the waters of the Miño and the Ulla.',
           es: 'Pasada la capilla de la Magdalena se corona la sierra de Ligonde, que separa las aguas del Miño y del Ulla.',
-          ca: 'Passada la capella de la Magdalena corones la serra de Ligonde, que separa les aigües del Miño i de l’Ulla.',
+          ca: 'Passada la capella de la Magdalena, corones la serra de Ligonde, que separa les aigües del Miño i de l’Ulla.',
         },
       },
       {
@@ -167,7 +167,7 @@ export const stages: StageContent[] = [
     story: {
       en: 'The way has dipped to one stream after another, and a last climb brings you to Arzúa. This is dairy country, known for a soft, pale cheese with its own festival each March. Pilgrims who followed the northern coast join you here. Near the old chapel of the Magdalena, the two roads become one street.',
       es: 'El camino ha bajado a un arroyo tras otro, y una última cuesta te deja en Arzúa. Es tierra de vacas, conocida por un queso tierno y pálido que tiene su fiesta cada marzo. Aquí se te unen quienes vienen por la costa del norte. Cerca de la vieja capilla de la Magdalena, los dos caminos son ya una sola calle.',
-      ca: 'El camí ha baixat a un rierol rere l’altre, i una última pujada et deixa a Arzúa. És terra de vaques, coneguda per un formatge tendre i pàl·lid que té festa pròpia cada març. Aquí s’hi afegeixen els qui venen per la costa del nord. Prop de la vella capella de la Magdalena, els dos camins ja són un sol carrer.',
+      ca: 'El camí ha baixat a un rierol rere l’altre, i una última pujada et deixa a Arzúa. És terra de vaques, coneguda per un formatge tendre i pàl·lid que té festa pròpia cada març. Aquí se t’afegeixen els qui venen per la costa del nord. Prop de la vella capella de la Magdalena, els dos camins ja són un sol carrer.',
     },
     sights: [
       {
@@ -337,7 +337,7 @@ export const stages: StageContent[] = [
         text: {
           en: 'A small chapel stands among oaks, beside a fountain whose water was believed to heal.',
           es: 'Una pequeña capilla entre robles, junto a una fuente cuya agua tenía fama de curar.',
-          ca: 'Una capelleta entre roures, al costat d’una font que tenia fama de guarir.',
+          ca: 'Una capelleta entre roures, al costat d’una font que tenia fama de guaridora.',
         },
       },
     ],

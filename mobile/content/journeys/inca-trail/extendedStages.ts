@@ -50,7 +50,7 @@ export const extendedStages: StageContent[] = [
         text: {
           en: 'On the far side of the peak, a cave is lined with niches in very fine stonework. Few visitors come this far.',
           es: 'En la cara opuesta del pico, una cueva está revestida de hornacinas de cantería finísima. Pocos visitantes llegan hasta aquí.',
-          ca: 'A l’altra cara del pic, una cova és revestida de fornícules de pedra finíssima. Pocs visitants arriben fins aquí.',
+          ca: 'A l’altra cara del pic, hi ha una cova revestida de fornícules de pedra finament treballada. Pocs visitants arriben fins aquí.',
         },
       },
     ],
@@ -61,8 +61,8 @@ export const extendedStages: StageContent[] = [
     lengthM: 3500,
     story: {
       en: 'After so much silence, a town: wedged in the gorge, with no road to the outside and trains running down the street. At the top of the hill are the hot springs that gave it its name. You lower yourself into the water. Somewhere overhead, the cloud is closing over the stones again.',
-      es: 'Tras tanto silencio, un pueblo: encajado en la garganta, sin carretera que lo una al resto del mundo y con trenes que pasan por la calle. Cuesta arriba están las termas que le dieron nombre. Te metes despacio en el agua. En algún lugar, allá en lo alto, la nube vuelve a cerrarse sobre las piedras.',
-      ca: 'Després de tant de silenci, un poble: encaixat al congost, sense cap carretera que el lligui amb la resta del món i amb trens que passen pel carrer. Al capdamunt hi ha les termes que li van donar nom. Et fiques a l’aigua a poc a poc. En algun lloc, allà dalt, el núvol es torna a tancar sobre les pedres.',
+      es: 'Tras tanto silencio, un pueblo: encajado en la garganta, sin carretera que lo una al resto del mundo y con trenes que pasan por la calle. Cuesta arriba están las termas que le dieron nombre. Te metes despacio en el agua. En algún lugar, allá en lo alto, la niebla vuelve a cerrarse sobre las piedras.',
+      ca: 'Després de tant de silenci, un poble: encaixat al congost, sense cap carretera que el lligui amb la resta del món i amb trens que passen pel carrer. Al capdamunt hi ha les termes que li van donar nom. Et fiques a l’aigua a poc a poc. En algun lloc, allà dalt, la boira es torna a tancar sobre les pedres.',
     },
     sights: [
       {
@@ -72,7 +72,7 @@ export const extendedStages: StageContent[] = [
         text: {
           en: 'Two slanting rocks make the wings. The head and collar are carved in a flat stone on the ground.',
           es: 'Dos rocas inclinadas forman las alas. La cabeza y el collar están tallados en una losa del suelo.',
-          ca: 'Dues roques inclinades fan d’ales. El cap i el collar són tallats en una llosa de terra.',
+          ca: 'Dues roques inclinades fan d’ales. El cap i el collar estan tallats en una llosa de terra.',
         },
       },
       {

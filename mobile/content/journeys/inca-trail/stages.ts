@@ -7,8 +7,8 @@ export const stages: StageContent[] = [
     lengthM: 11000,
     story: {
       en: 'The name means grassy plain in Quechua. This is the last village on the trail: adobe houses, plots of maize and potatoes, donkeys coming home along the stream. At about 3,000 metres the evening cools quickly. The porters, who passed you hours ago, already have the tents up and water heating for coca tea.',
-      es: 'El nombre significa llano de hierba en quechua. Es el último pueblo del camino: casas de adobe, chacras de maíz y papa, burros que vuelven por la orilla del arroyo. A unos 3000 metros, la tarde refresca enseguida. Los porteadores, que te adelantaron hace horas, ya han montado las tiendas y calientan agua para el mate de coca.',
-      ca: 'El nom vol dir pla d’herba en quítxua. És l’últim poble del camí: cases de tova, trossos de blat de moro i patates, rucs que tornen per la vora del torrent. A uns 3.000 metres, el vespre refresca de seguida. Els portadors, que t’han avançat fa hores, ja han plantat les tendes i escalfen aigua per a la infusió de coca.',
+      es: 'El nombre significa llano de hierba en quechua. Es el último pueblo del camino: casas de adobe, chacras de maíz y papa, burros que vuelven por la orilla del arroyo. A unos 3000 metros, al atardecer refresca enseguida. Los porteadores, que te adelantaron hace horas, ya han montado las tiendas y calientan agua para el mate de coca.',
+      ca: 'El nom vol dir pla d’herba en quítxua. És l’últim poble del camí: cases de tova, horts de blat de moro i patates, rucs que tornen per la vora del torrent. A uns 3.000 metres, al vespre refresca de seguida. Els portadors, que t’han avançat fa hores, ja han plantat les tendes i escalfen aigua per a la infusió de coca.',
     },
     sights: [
       {
@@ -28,7 +28,7 @@ export const stages: StageContent[] = [
         text: {
           en: 'A few farms stand among prickly pears and agaves. Behind you rises the snow of Verónica, or Waqaywillka in Quechua.',
           es: 'Unas pocas casas asoman entre tunas y magueyes. A tu espalda se alza el nevado Verónica, Waqaywillka en quechua.',
-          ca: 'Quatre cases treuen el cap entre figueres de moro i atzavares. Darrere teu s’alça la neu del Verónica, Waqaywillka en quítxua.',
+          ca: 'Quatre cases treuen el cap entre figueres de moro i atzavares. Darrere teu s’alça el cim nevat del Verónica, Waqaywillka en quítxua.',
         },
       },
       {
@@ -59,8 +59,8 @@ export const stages: StageContent[] = [
     lengthM: 12000,
     story: {
       en: 'The highest pass is behind you, and your knees have counted every step down. The tents stand on ledges beside the Pacaymayo, the hidden river, with waterfalls threading the slope above. After dark the Milky Way fills the gap between the ridges. The Incas saw a river there too, and a llama in its dark patches.',
-      es: 'El abra más alta queda atrás, y tus rodillas han contado cada escalón de la bajada. Las tiendas ocupan rellanos junto al Pacaymayo, el río escondido, bajo hilos de cascada. De noche, la Vía Láctea llena el hueco entre las crestas. Los incas veían en ella otro río y, en sus manchas oscuras, una llama.',
-      ca: 'El coll més alt queda enrere, i els genolls han comptat cada graó de la baixada. Les tendes ocupen replans vora el Pacaymayo, el riu amagat, sota fils de cascada. De nit, la Via Làctia omple el buit entre les carenes. Els inques hi veien un altre riu i, a les taques fosques, una llama.',
+      es: 'El abra más alta queda atrás, y tus rodillas han contado cada escalón de la bajada. Las tiendas ocupan rellanos junto al Pacaymayo, el río escondido, bajo cascadas finas como hilos. De noche, la Vía Láctea llena el hueco entre las crestas. Los incas veían en ella otro río y, en sus manchas oscuras, una llama.',
+      ca: 'El coll més alt queda enrere, i els genolls han comptat cada graó de la baixada. Les tendes ocupen replans vora el Pacaymayo, el riu amagat, sota cascades primes com fils. De nit, la Via Làctia omple el buit entre les carenes. Els inques hi veien un altre riu i, a les taques fosques, una llama.',
     },
     sights: [
       {
@@ -163,8 +163,8 @@ export const stages: StageContent[] = [
     lengthM: 6000,
     story: {
       en: 'The cloud thins, and there it is: terraces, stairways and roofless granite houses on a saddle high above the river. It was built for the emperor Pachacuti in the fifteenth century, its finest walls fitted without mortar. Swallows dart over the plazas and llamas crop the grass. You have come in as its builders meant you to, on foot.',
-      es: 'La nube se adelgaza y ahí está: andenes, escaleras y casas de granito sin techo, en un collado muy por encima del río. Se levantó para el inca Pachacútec en el siglo XV, y sus mejores muros encajan sin argamasa. Las golondrinas cruzan las plazas y las llamas pastan. Has entrado como querían sus constructores: a pie.',
-      ca: 'El núvol s’aprima i allà la tens: feixes, escales i cases de granit sense sostre, en una collada molt per damunt del riu. Es va bastir per a l’inca Pachacuti al segle XV, i els millors murs encaixen sense morter. Les orenetes travessen les places i les llames pasturen. Hi has entrat com volien els qui la van fer: a peu.',
+      es: 'La niebla se abre y ahí está la ciudad: andenes, escaleras y casas de granito sin techo, en un collado muy por encima del río. Se levantó para el inca Pachacútec en el siglo XV, y sus mejores muros encajan sin argamasa. Las golondrinas cruzan las plazas y las llamas pastan. Has entrado como querían sus constructores: a pie.',
+      ca: 'La boira s’esquinça i vet aquí la ciutat: feixes, escales i cases de granit sense teulada, en una collada molt per damunt del riu. Es va bastir per a l’inca Pachacuti al segle XV, i els millors murs encaixen sense morter. Les orenetes travessen les places i les llames pasturen. Hi has entrat com volien els qui la van fer: a peu.',
     },
     sights: [
       {
@@ -183,8 +183,8 @@ export const stages: StageContent[] = [
         name: { en: 'Sun Gate', es: 'Puerta del Sol', ca: 'Porta del Sol' },
         text: {
           en: 'Stone piers frame a notch in the ridge. This is Inti Punku, where those arriving first see the city.',
-          es: 'Unos pilares de piedra enmarcan una muesca de la cresta. Es Inti Punku, donde quien llega ve la ciudad por primera vez.',
-          ca: 'Uns pilars de pedra emmarquen una osca de la carena. És Inti Punku, on qui arriba veu la ciutat per primer cop.',
+          es: 'Unos pilares de piedra enmarcan una brecha de la cresta. Es Inti Punku, donde quien llega ve la ciudad por primera vez.',
+          ca: 'Uns pilars de pedra emmarquen una bretxa de la carena. És Inti Punku, on qui arriba veu la ciutat per primer cop.',
         },
       },
       {
@@ -194,7 +194,7 @@ export const stages: StageContent[] = [
         text: {
           en: 'A lone thatched hut stands at the top of the farming terraces, watching both roads into the town.',
           es: 'Una caseta solitaria con techo de paja corona los andenes de cultivo y vigila los dos caminos de entrada.',
-          ca: 'Una caseta solitària amb sostre de palla corona les feixes de conreu i vigila els dos camins d’entrada.',
+          ca: 'Una caseta solitària amb teulada de palla corona les feixes de conreu i vigila els dos camins d’entrada.',
         },
       },
     ],

@@ -7,8 +7,8 @@ export const extendedStages: StageContent[] = [
     lengthM: 3000,
     story: {
       en: 'The Ōtō joins the Kumano river here, green water between wide banks of pale gravel. Nobles went on downstream by boat; those on foot turned up the steps between these houses. A short way up the side valley, at Kawayu, hot water rises through the riverbed, and anyone with a spade can dig a bath.',
-      es: 'Aquí el Ōtō se une al río Kumano, agua verde entre anchas orillas de grava clara. Los nobles seguían río abajo en barca; quienes iban a pie tomaban la escalera que sube entre estas casas. Muy cerca, en Kawayu, brota agua caliente del lecho del río, y basta una pala para cavarse un baño.',
-      ca: 'Aquí l’Ōtō s’ajunta amb el riu Kumano, aigua verda entre amples ribes de grava clara. Els nobles continuaven riu avall amb barca; els qui anaven a peu prenien l’escala que puja entre aquestes cases. Ben a prop, a Kawayu, brolla aigua calenta del llit del riu, i amb una pala n’hi ha prou per cavar-s’hi un bany.',
+      es: 'Aquí el Ōtō se une al río Kumano, agua verde entre anchas orillas de grava clara. Los nobles seguían río abajo en barca; quienes iban a pie tomaban la escalera que sube entre estas casas. Muy cerca, en Kawayu, brota agua caliente del lecho del río, y basta una pala para cavarse una bañera.',
+      ca: 'Aquí l’Ōtō s’ajunta amb el riu Kumano, aigua verda entre amples ribes de grava clara. Els nobles continuaven riu avall amb barca; els qui anaven a peu prenien l’escala que puja entre aquestes cases. Ben a prop, a Kawayu, brolla aigua calenta del llit del riu, i amb una pala n’hi ha prou per cavar-s’hi una banyera.',
     },
     sights: [
       {
@@ -30,7 +30,7 @@ export const extendedStages: StageContent[] = [
     story: {
       en: 'You have crossed the Kogumotori-goe, the lesser of two passes where, the name says, you can take hold of the clouds. Koguchi is a handful of houses where clear rivers meet. Its school closed and became an inn, and walkers sleep in the classrooms. Everyone turns in early, because the greater pass begins just behind the village.',
       es: 'Has cruzado el Kogumotori-goe, el menor de dos pasos donde, según su nombre, se pueden tocar las nubes con la mano. Koguchi es un puñado de casas entre ríos transparentes. La escuela cerró y hoy es un albergue: se duerme en las aulas. Todo el mundo se acuesta pronto, porque el paso mayor empieza justo detrás del pueblo.',
-      ca: 'Has travessat el Kogumotori-goe, el petit de dos passos on, segons el nom, es poden agafar els núvols amb la mà. Koguchi és un grapat de cases entre rius transparents. L’escola va tancar i ara és un alberg: s’hi dorm a les aules. Tothom se’n va al llit d’hora, perquè el pas gran comença just darrere el poble.',
+      ca: 'Has travessat el Kogumotori-goe, el menor de dos passos on, segons el nom, es poden agafar els núvols amb la mà. Koguchi és un grapat de cases entre rius transparents. L’escola va tancar i ara és un alberg: s’hi dorm a les aules. Tothom se’n va al llit d’hora, perquè el pas gran comença just darrere el poble.',
     },
     sights: [
       {
@@ -44,7 +44,7 @@ export const extendedStages: StageContent[] = [
         text: {
           en: 'Low stone walls among the cedars show where a few teahouses once stood.',
           es: 'Unos muretes de piedra entre los cedros muestran dónde estuvieron unas cuantas casas de té.',
-          ca: 'Uns murets de pedra entre els cedres mostren on hi havia hagut unes quantes cases de te.',
+          ca: 'Unes parets baixes de pedra entre els cedres mostren on hi havia hagut unes quantes cases de te.',
         },
       },
       {
@@ -90,7 +90,7 @@ export const extendedStages: StageContent[] = [
     story: {
       en: 'The stone steps end among vermilion halls, where a Shinto shrine and a Buddhist temple stand side by side. Past the three-storey pagoda, the Nachi waterfall drops 133 metres in a single white line. It was worshipped before anything was built here. You walk down until you feel the spray, and there the pilgrimage ends.',
       es: 'La escalera de piedra termina entre pabellones bermellón, donde conviven un santuario sintoísta y un templo budista. Más allá de la pagoda de tres pisos, la cascada de Nachi cae 133 metros en un solo trazo blanco. Ya se la veneraba antes de que aquí se construyera nada. Bajas hasta notar el agua en la cara, y ahí acaba la peregrinación.',
-      ca: 'L’escala de pedra s’acaba entre pavellons vermells, on conviuen un santuari xintoista i un temple budista. Més enllà de la pagoda de tres pisos, la cascada de Nachi cau 133 metres en un sol traç blanc. Ja la veneraven abans que aquí s’hi construís res. Baixes fins a notar els esquitxos a la cara, i allà s’acaba el pelegrinatge.',
+      ca: 'L’escala de pedra s’acaba entre pavellons vermells, on conviuen un santuari xintoista i un temple budista. Més enllà de la pagoda de tres pisos, la cascada de Nachi cau 133 metres en un sol traç blanc. Ja la veneraven abans que aquí es construís res. Baixes fins a notar els esquitxos a la cara, i allà s’acaba el pelegrinatge.',
     },
     sights: [
       {
@@ -119,7 +119,7 @@ export const extendedStages: StageContent[] = [
         name: { en: 'Jizō teahouse site', es: 'Casa de té de Jizō', ca: 'Casa de te de Jizō' },
         text: {
           en: 'A little hall of stone Jizō stands by a stream. Walkers still stop to eat where the teahouse was.',
-          es: 'Una capillita con figuras de Jizō se alza junto a un arroyo. Aún se para a comer donde estuvo la casa de té.',
+          es: 'Una capillita con figuras de Jizō se alza junto a un arroyo. Los caminantes aún paran a comer donde estuvo la casa de té.',
           ca: 'Una capelleta amb figures de Jizō s’alça vora un rierol. Encara s’hi fa parada per dinar, allà on hi havia la casa de te.',
         },
       },

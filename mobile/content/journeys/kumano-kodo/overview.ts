@@ -12,8 +12,8 @@ export const overview: JourneyOverview = {
   },
   description: {
     en: 'For a thousand years, retired emperors and farmers alike have crossed the Kii mountains to the shrines of Kumano. The Nakahechi route climbs through cedar and cypress on roots and mossy steps, past small wayside shrines called ōji, where pilgrims stopped to pray, rest and write poems.',
-    es: 'Desde hace mil años, emperadores retirados y campesinos cruzan los montes de Kii hacia los santuarios de Kumano. La ruta Nakahechi sube entre cedros y cipreses, por raíces y peldaños con musgo, junto a pequeños santuarios llamados ōji, donde los peregrinos rezaban, descansaban y componían poemas.',
-    ca: 'Fa mil anys que emperadors retirats i pagesos travessen les muntanyes de Kii cap als santuaris de Kumano. La ruta Nakahechi s’enfila entre cedres i xiprers, per arrels i graons molsosos, vora petits santuaris anomenats ōji, on els pelegrins pregaven, reposaven i feien poemes.',
+    es: 'Durante mil años, emperadores retirados y campesinos han cruzado los montes de Kii hacia los santuarios de Kumano. La ruta Nakahechi sube entre cedros y cipreses, por raíces y peldaños con musgo, junto a pequeños santuarios llamados ōji, donde los peregrinos rezaban, descansaban y componían poemas.',
+    ca: 'Durant mil anys, emperadors retirats i pagesos han travessat les muntanyes de Kii cap als santuaris de Kumano. La ruta Nakahechi s’enfila entre cedres i xiprers, per arrels i graons molsosos, vora petits santuaris anomenats ōji, on els pelegrins pregaven, reposaven i feien poemes.',
   },
   startName: { en: 'Takijiri-ōji', es: 'Takijiri-ōji', ca: 'Takijiri-ōji' },
   endingTitle: {

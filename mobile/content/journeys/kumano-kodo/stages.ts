@@ -8,7 +8,7 @@ export const stages: StageContent[] = [
     story: {
       en: 'The forest opens on rice fields and tiled roofs beside the Hiki river. Pilgrims used to wash in its cold water before praying at the ōji, now a stone in a grove by the bridge. The name is said to come from Emperor Kazan, who saw red on a reed he had cut and asked: blood, or dew?',
       es: 'El bosque se abre a unos arrozales y tejados junto al río Hiki. Los peregrinos se purificaban en su agua fría antes de rezar en el ōji, hoy una piedra en una arboleda junto al puente. Dicen que el nombre viene del emperador Kazan, que vio algo rojo en una caña recién cortada y preguntó: ¿sangre o rocío?',
-      ca: 'El bosc s’obre a uns arrossars i unes teulades vora el riu Hiki. Els pelegrins es purificaven a l’aigua freda abans de pregar a l’ōji, avui una pedra en un bosquet tocant al pont. Diuen que el nom ve de l’emperador Kazan, que va veure vermell en una canya acabada de tallar i va preguntar: sang o rosada?',
+      ca: 'El bosc s’obre a uns arrossars i unes teulades vora el riu Hiki. Els pelegrins es purificaven a l’aigua freda abans de pregar a l’ōji, avui una pedra en un bosquet tocant al pont. Diuen que el nom ve de l’emperador Kazan, que va veure una taca vermella en una canya acabada de tallar i va preguntar: sang o rosada?',
     },
     sights: [
       {
@@ -125,8 +125,8 @@ export const stages: StageContent[] = [
     lengthM: 7500,
     story: {
       en: 'The halls are plain wood, roofed with cypress bark. On the banners is Yatagarasu, the three-legged crow that guides those who are lost. Until the flood of 1889 the shrine stood on a sandbank below, now marked by the tallest torii in Japan. Every Kumano path leads here. You bow twice, clap twice and bow once more.',
-      es: 'Los pabellones son de madera desnuda, con tejados de corteza de ciprés. En los estandartes está Yatagarasu, el cuervo de tres patas que guía a quien se pierde. Hasta la riada de 1889, el santuario ocupaba un arenal que hoy señala el torii más alto de Japón. Todos los caminos de Kumano llegan aquí. Haces dos reverencias, das dos palmadas y vuelves a inclinarte.',
-      ca: 'Els pavellons són de fusta nua, amb teulades d’escorça de xiprer. Als estendards hi ha Yatagarasu, el corb de tres potes que guia qui s’ha perdut. Fins a la riuada del 1889, el santuari ocupava un areny que avui assenyala el torii més alt del Japó. Tots els camins de Kumano arriben aquí. Fas dues reverències, piques de mans dos cops i tornes a inclinar-te.',
+      es: 'Los pabellones son de madera desnuda, con tejados de corteza de ciprés. En los estandartes está Yatagarasu, el cuervo de tres patas que guía a quien se pierde. Hasta la riada de 1889, el santuario ocupaba un arenal, hoy señalado por el torii más alto de Japón. Todos los caminos de Kumano llegan aquí. Haces dos reverencias, das dos palmadas y vuelves a inclinarte.',
+      ca: 'Els pavellons són de fusta nua, amb teulades d’escorça de xiprer. Als estendards hi ha Yatagarasu, el corb de tres potes que guia qui s’ha perdut. Fins a la riuada del 1889, el santuari ocupava un areny, avui assenyalat pel torii més alt del Japó. Tots els camins de Kumano arriben aquí. Fas dues reverències, piques de mans dos cops i tornes a inclinar-te.',
     },
     sights: [
       {
@@ -134,7 +134,7 @@ export const stages: StageContent[] = [
         offsetM: 1800,
         name: { en: 'Mizunomi-ōji', es: 'Mizunomi-ōji', ca: 'Mizunomi-ōji' },
         text: {
-          en: 'The drinking-water shrine stands beside a former village school. One of its stone Jizō is asked to cure backache.',
+          en: 'The drinking-water shrine stands beside a former village school. People ask one of its stone Jizō to cure their backache.',
           es: 'El santuario del agua de beber está junto a una antigua escuela rural. A uno de sus Jizō de piedra se le pide alivio para la espalda.',
           ca: 'El santuari de l’aigua de beure és al costat d’una antiga escola rural. A un dels seus Jizō de pedra se li demana remei per al mal d’esquena.',
         },
@@ -146,7 +146,7 @@ export const stages: StageContent[] = [
         text: {
           en: 'From these tea fields pilgrims first saw Hongū, far down the valley. The name means to kneel and pray.',
           es: 'Desde estos campos de té, los peregrinos veían Hongū por primera vez, valle abajo. El nombre significa postrarse y rezar.',
-          ca: 'Des d’aquests camps de te, els pelegrins veien Hongū per primer cop, vall avall. El nom vol dir prosternar-se i pregar.',
+          ca: 'Des d’aquests camps de te, els pelegrins veien Hongū per primer cop, al fons de la vall. El nom vol dir prosternar-se i pregar.',
         },
       },
       {
@@ -155,8 +155,8 @@ export const stages: StageContent[] = [
         name: { en: 'Sangen-jaya', es: 'Sangen-jaya', ca: 'Sangen-jaya' },
         text: {
           en: 'Three teahouses stood where the path from the temples of Kōyasan joins yours. An old stone still points the way.',
-          es: 'Había tres casas de té donde se une al tuyo el camino de los templos de Kōyasan. Una vieja piedra aún indica la dirección.',
-          ca: 'Hi havia tres cases de te on el camí dels temples de Kōyasan s’ajunta amb el teu. Una pedra vella encara n’indica la direcció.',
+          es: 'Hubo tres casas de té allí donde el camino de los templos de Kōyasan se une al tuyo. Una vieja piedra aún indica la dirección.',
+          ca: 'Hi havia tres cases de te allà on el camí dels temples de Kōyasan s’ajunta amb el teu. Una pedra vella encara n’indica la direcció.',
         },
       },
     ],

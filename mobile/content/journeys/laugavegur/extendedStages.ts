@@ -26,9 +26,9 @@ export const extendedStages: StageContent[] = [
         offsetM: 4200,
         name: { en: 'Kattarhryggir', es: 'Kattarhryggir', ca: 'Kattarhryggir' },
         text: {
-          en: 'The cat’s spines are a ridge hardly wider than the path, with a green ravine on each side.',
-          es: 'Los lomos de gato son una cresta apenas más ancha que el sendero, con un barranco verde a cada lado.',
-          ca: 'Les esquenes de gat són una cresta amb prou feines més ampla que el camí, amb un barranc verd a cada banda.',
+          en: 'The “cat’s spines” are a ridge hardly wider than the path, with a green ravine on each side.',
+          es: 'Los «lomos de gato» son una cresta apenas más ancha que el sendero, con un barranco verde a cada lado.',
+          ca: 'Les «esquenes de gat» són una cresta amb prou feines més ampla que el camí, amb un barranc verd a cada banda.',
         },
       },
       {
@@ -59,8 +59,8 @@ export const extendedStages: StageContent[] = [
     lengthM: 15000,
     story: {
       en: 'The river you have followed all day reaches the old sea cliff and steps off it. Skógafoss falls 60 metres, often with a rainbow in its spray. They say a settler hid a chest of gold behind it, and that only the handle was ever pulled out. You take the stairs down to level grass. The highlands are all behind you.',
-      es: 'El río que has seguido todo el día llega al antiguo acantilado marino y salta. Skógafoss cae 60 metros, a menudo con un arcoíris en la bruma. Cuentan que un colono escondió detrás un cofre de oro y que solo lograron sacar el asa. Bajas la escalera hasta la hierba llana. Las tierras altas quedan, enteras, a tu espalda.',
-      ca: 'El riu que has seguit tot el dia arriba a l’antic penya-segat marí i s’hi llança. Skógafoss cau 60 metres, sovint amb un arc de Sant Martí als esquitxos. Expliquen que un colon hi va amagar un cofre d’or i que només en van poder treure la nansa. Baixes l’escala fins a l’herba plana. Ja tens totes les terres altes al darrere.',
+      es: 'El río que has seguido todo el día llega al antiguo acantilado marino y se lanza al vacío. Skógafoss cae 60 metros, a menudo con un arcoíris en la bruma. Cuentan que un colono escondió detrás un cofre de oro y que solo lograron sacar el asa. Bajas la escalera hasta la hierba llana. Ya has dejado atrás las tierras altas.',
+      ca: 'El riu que has seguit tot el dia arriba a l’antic penya-segat marí i s’hi llança. Skógafoss cau 60 metres, sovint amb un arc de Sant Martí entre els esquitxos. Expliquen que un colon hi va amagar un cofre d’or i que només en van poder treure la nansa. Baixes l’escala fins a l’herba plana. Ja has deixat enrere les terres altes.',
     },
     sights: [
       {
@@ -79,8 +79,8 @@ export const extendedStages: StageContent[] = [
         name: { en: 'Skógá footbridge', es: 'Pasarela del Skógá', ca: 'Passarel·la de l’Skógá' },
         text: {
           en: 'A narrow bridge takes you to the east bank. From here to the coast the river drops over some twenty waterfalls.',
-          es: 'Un puente estrecho te pasa a la orilla este. De aquí a la costa, el río salta una veintena de cascadas.',
-          ca: 'Un pont estret et passa a la riba de llevant. D’aquí a la costa, el riu fa una vintena de salts.',
+          es: 'Un puente estrecho te lleva a la orilla este. De aquí a la costa, el río salta una veintena de cascadas.',
+          ca: 'Un pont estret et duu a la riba de llevant. D’aquí a la costa, el riu fa una vintena de salts.',
         },
       },
       {

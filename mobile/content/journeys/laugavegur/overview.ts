@@ -11,7 +11,7 @@ export const overview: JourneyOverview = {
     ca: 'Terres Altes, Islàndia',
   },
   description: {
-    en: 'The way of the hot springs crosses Iceland’s highlands from hut to hut, in the few summer weeks when the snow lets it. You start among steaming hills of ochre and pink, wade cold rivers, cross a desert of black sand and end in a birch wood between glaciers.',
+    en: 'The way of the hot springs crosses Iceland’s highlands from hut to hut, in the few summer weeks when the snow allows. You start among steaming hills of ochre and pink, wade cold rivers, cross a desert of black sand and end in a birch wood between glaciers.',
     es: 'El camino de las aguas termales cruza el interior de Islandia de refugio en refugio, las pocas semanas de verano en que la nieve lo permite. Empiezas entre colinas humeantes, ocres y rosadas, vadeas ríos helados, atraviesas un desierto de arena negra y terminas en un abedular entre glaciares.',
     ca: 'El camí de les aigües termals travessa l’interior d’Islàndia de refugi en refugi, les poques setmanes d’estiu que la neu ho permet. Comences entre turons fumejants, ocres i rosats, passes rius glaçats a gual, creues un desert de sorra negra i acabes en un bedollar entre glaceres.',
   },

@@ -26,9 +26,9 @@ export const stages: StageContent[] = [
         offsetM: 2500,
         name: { en: 'Brennisteinsalda', es: 'Brennisteinsalda', ca: 'Brennisteinsalda' },
         text: {
-          en: 'The sulphur wave is a hill striped in red, yellow, grey and green. Vents hiss beside the path.',
-          es: 'La ola de azufre es un monte a franjas rojas, amarillas, grises y verdes. Las fumarolas silban junto al sendero.',
-          ca: 'L’ona de sofre és un turó a franges vermelles, grogues, grises i verdes. Les fumaroles xiulen vora el camí.',
+          en: 'The “sulphur wave” is a hill striped in red, yellow, grey and green. Vents hiss beside the path.',
+          es: 'La «ola de azufre» es un monte a franjas rojas, amarillas, grises y verdes. Las fumarolas silban junto al sendero.',
+          ca: 'L’«ona de sofre» és un turó a franges vermelles, grogues, grises i verdes. Les fumaroles xiulen vora el camí.',
         },
       },
       {
@@ -37,8 +37,8 @@ export const stages: StageContent[] = [
         name: { en: 'Stórihver', es: 'Stórihver', ca: 'Stórihver' },
         text: {
           en: 'A hot spring roars in a hollow of bright moss, almost the only green you will see today.',
-          es: 'Un manantial hirviente ruge en una hondonada de musgo vivo, casi el único verde que verás en la etapa.',
-          ca: 'Una font bullent bramula en un clot de molsa viva, gairebé l’únic verd que veuràs en tota l’etapa.',
+          es: 'Un manantial hirviente ruge en una hondonada de musgo brillante, casi el único verde que verás en la etapa.',
+          ca: 'Una font bullent bramula en un clot de molsa lluent, gairebé l’únic verd que veuràs en tota l’etapa.',
         },
       },
     ],
@@ -110,9 +110,9 @@ export const stages: StageContent[] = [
         offsetM: 3800,
         name: { en: 'Hvanngil', es: 'Hvanngil', ca: 'Hvanngil' },
         text: {
-          en: 'Huts shelter in the angelica ravine, beside a field of lava. The green cone ahead is Stórasúla.',
-          es: 'Unos refugios se abrigan en el barranco de la angélica, junto a un campo de lava. El cono verde de enfrente es el Stórasúla.',
-          ca: 'Uns refugis s’arreceren al barranc de l’angèlica, vora un camp de lava. El con verd del davant és l’Stórasúla.',
+          en: 'Huts shelter in the “angelica ravine”, beside a field of lava. The green cone ahead is Stórasúla.',
+          es: 'Unos refugios se abrigan en el «barranco de la angélica», junto a un campo de lava. El cono verde de enfrente es el Stórasúla.',
+          ca: 'Uns refugis s’arreceren al «barranc de l’angèlica», vora un camp de lava. El con verd del davant és l’Stórasúla.',
         },
       },
       {
@@ -140,9 +140,9 @@ export const stages: StageContent[] = [
         offsetM: 13000,
         name: { en: 'Hattafell', es: 'Hattafell', ca: 'Hattafell' },
         text: {
-          en: 'The hat mountain rises alone from the ash, its sides streaked with moss.',
-          es: 'La montaña del sombrero se alza sola sobre la ceniza, con las laderas veteadas de musgo.',
-          ca: 'La muntanya del barret s’alça tota sola damunt la cendra, amb els vessants vetejats de molsa.',
+          en: 'The “hat mountain” rises alone from the ash, its sides streaked with moss.',
+          es: 'La «montaña del sombrero» se alza sola sobre la ceniza, con las laderas veteadas de musgo.',
+          ca: 'La «muntanya del barret» s’alça tota sola damunt la cendra, amb els vessants vetejats de molsa.',
         },
       },
     ],

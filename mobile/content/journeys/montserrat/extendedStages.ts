@@ -53,8 +53,8 @@ export const extendedStages: StageContent[] = [
     lengthM: 1400,
     story: {
       en: 'The path ends at a chapel pressed against the cliff. Legend says that in 880 shepherd children saw a light come down here and found the Virgin’s image in a cave. Carried towards Manresa, it grew too heavy to move, so it stayed on the mountain. There is a tiny cloister, and quiet. You can stay a while too.',
-      es: 'El camino termina en una capilla pegada al risco. Cuenta la leyenda que en 880 unos pastorcillos vieron bajar aquí una luz y hallaron en una cueva la imagen de la Virgen. Camino de Manresa, se volvió tan pesada que hubo que dejarla en la montaña. Hay un claustro diminuto y silencio. Tú también puedes quedarte un rato.',
-      ca: 'El camí s’acaba en una capella arrapada al cingle. Diu la llegenda que l’any 880 uns pastorets hi van veure baixar una llum i van trobar en una cova la imatge de la Mare de Déu. Camí de Manresa, es va fer tan feixuga que la van haver de deixar a la muntanya. Hi ha un claustre menut i silenci. Tu també t’hi pots quedar una estona.',
+      es: 'El camino termina en una capilla pegada al risco. Cuenta la leyenda que en el año 880 unos pastorcillos vieron bajar aquí una luz y hallaron en una cueva la imagen de la Virgen. Camino de Manresa, se volvió tan pesada que hubo que dejarla en la montaña. Hay un claustro diminuto y mucho silencio. Tú también puedes quedarte un rato.',
+      ca: 'El camí s’acaba en una capella arrapada al cingle. Diu la llegenda que l’any 880 uns pastorets hi van veure baixar una llum i van trobar en una cova la imatge de la Mare de Déu. Camí de Manresa, es va fer tan feixuga que la van haver de deixar a la muntanya. Hi ha un claustre menut i molta pau. Tu també t’hi pots quedar una estona.',
     },
     sights: [
       {

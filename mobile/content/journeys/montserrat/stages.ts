@@ -42,7 +42,7 @@ export const stages: StageContent[] = [
         text: {
           en: 'A stairway beside the water main ends at this small saddle. Nearby pass the yellow cabins of the cable car, which opened in 1930.',
           es: 'Una escalera junto a la conducción de agua termina en este pequeño collado. Cerca pasan las cabinas amarillas del Aeri, inaugurado en 1930.',
-          ca: 'Una escala arran de la canonada de l’aigua s’acaba en aquest collet. A prop hi passen les cabines grogues de l’Aeri, inaugurat el 1930.',
+          ca: 'Una escala arran de la canonada de l’aigua s’acaba en aquest collet. A prop passen les cabines grogues de l’Aeri, inaugurat el 1930.',
         },
       },
     ],
@@ -154,7 +154,7 @@ export const stages: StageContent[] = [
         text: {
           en: 'A small chapel among holm oaks recalls the highest of the hermitages. Ibex often graze on the rocks above.',
           es: 'Una pequeña capilla entre encinas recuerda la más alta de las ermitas. En las rocas de arriba suelen pastar cabras montesas.',
-          ca: 'Una capelleta entre alzines recorda la més alta de les ermites. A les roques de sobre sovint hi pasturen cabres salvatges.',
+          ca: 'Una capelleta entre alzines recorda la més alta de les ermites. A les roques de sobre sovint pasturen cabres salvatges.',
         },
       },
     ],

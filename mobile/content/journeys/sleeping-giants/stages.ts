@@ -7,8 +7,8 @@ export const stages: StageContent[] = [
     lengthM: 19200,
     story: {
       en: 'They rise from the grass like two towers, with sheep lying in the shade of the toes. “My uncle,” says Tumble. He is nine hundred years old and no bigger than a haystack, and even standing still he jiggles. To show you the trouble, he lies down, shuts his eyes, and asks at once whether it has worked. As he gets up, he takes the roof off a burrow. A stout marmot looks out at the ruin of her winter. Tumble apologises for a long time. When you walk on, she follows.',
-      es: 'Se alzan de la hierba como dos torres, con ovejas echadas a la sombra de los dedos. «Mi tío», dice Tumbo. Tiene novecientos años, abulta lo que un almiar y ni parado se está quieto. Para enseñarte el problema, se tumba, cierra los ojos y pregunta enseguida si ha funcionado. Al levantarse se lleva el techo de una madriguera. Una marmota rolliza se asoma a contemplar las ruinas de su invierno. Tumbo le pide perdón durante un buen rato. Cuando echáis a andar, ella os sigue.',
-      ca: 'S’alcen de l’herba com dues torres, amb ovelles ajagudes a l’ombra dels dits. «El meu oncle», diu en Còdol. Té nou-cents anys, fa l’embalum d’un paller i ni aturat no para quiet. Per ensenyar-te el problema, s’ajeu, tanca els ulls i pregunta tot seguit si ha funcionat. En aixecar-se s’endú el sostre d’un cau. Una marmota grassoneta treu el cap i contempla les runes del seu hivern. En Còdol li demana perdó una bona estona. Quan us poseu a caminar, ella us segueix.',
+      es: 'Se alzan sobre la hierba como dos torres, con ovejas echadas a la sombra de los dedos. «Mi tío», dice Tumbo. Tiene novecientos años, abulta lo que un almiar y ni parado se está quieto. Para enseñarte el problema, se tumba, cierra los ojos y pregunta enseguida si ha funcionado. Al levantarse se lleva el techo de una madriguera. Una marmota rolliza se asoma a contemplar las ruinas de su invierno. Tumbo le pide perdón durante un buen rato. Cuando echáis a andar, ella os sigue.',
+      ca: 'S’alcen damunt l’herba com dues torres, amb ovelles ajagudes a l’ombra dels dits. «El meu oncle», diu en Còdol. Té nou-cents anys, fa l’embalum d’un paller i ni aturat no para quiet. Per ensenyar-te el problema, s’ajeu, tanca els ulls i pregunta tot seguit si ha funcionat. En aixecar-se s’endú el sostre d’un cau. Una marmota grassoneta treu el cap i contempla les ruïnes del seu hivern. En Còdol li demana perdó una bona estona. Quan us poseu a caminar, ella us segueix.',
     },
     sights: [
       {
@@ -42,7 +42,7 @@ export const stages: StageContent[] = [
         text: {
           en: 'It is a pond now, with five smaller ponds at one end. Whoever made it was walking on tiptoe.',
           es: 'Ahora es una charca, con cinco charquitas en un extremo. Quien la dejó iba de puntillas.',
-          ca: 'Ara és una bassa, amb cinc bassetes en un extrem. Qui la va deixar anava de puntetes.',
+          ca: 'Ara és una bassa, amb cinc bassetes en un extrem. Qui la va fer anava de puntetes.',
         },
       },
     ],
@@ -53,7 +53,7 @@ export const stages: StageContent[] = [
     lengthM: 24000,
     story: {
       en: 'This giant lay down with one knee up, and someone built a windmill on it. It looks a most uncomfortable way to sleep. The miller gives you bread, and says there is no steadier ground anywhere: in the earthquake, when the whole plain shook, not a cup rattled here. Tumble tries the position. He tries it with the other knee. He counts the miller’s sheep, and is so interested in the total that he goes round again. In the morning you find him sitting up, with dew on him, watching the marmot dig and give up.',
-      es: 'Esta giganta se acostó con una rodilla en alto, y alguien le plantó encima un molino. Parece una postura incomodísima para dormir. La molinera te da pan y asegura que no hay suelo más firme: cuando el terremoto sacudió la llanura, aquí no tintineó ni una taza. Tumbo prueba la postura. La prueba con la otra rodilla. Cuenta las ovejas de la molinera, y el total le interesa tanto que vuelve a empezar. Por la mañana lo encuentras sentado, cubierto de rocío, viendo cómo la marmota cava y lo deja.',
+      es: 'Esta giganta se acostó con una rodilla en alto, y alguien le plantó encima un molino. Parece una postura incomodísima para dormir. La molinera te da pan y asegura que no hay suelo más firme: cuando el terremoto sacudió la llanura, aquí no tintineó ni una taza. Tumbo prueba la postura. La prueba con la otra rodilla. Cuenta las ovejas de la molinera, y el total le interesa tanto que vuelve a empezar. Por la mañana lo encuentras sentado, cubierto de rocío, viendo cómo la marmota cava y se rinde.',
       ca: 'Aquesta geganta es va ajeure amb un genoll enlaire, i algú hi va plantar un molí. Sembla una postura ben incòmoda per dormir. La molinera et dona pa i assegura que no hi ha terra més ferma: quan el terratrèmol va sacsejar la plana, aquí no va dringar ni una tassa. En Còdol prova la postura. La prova amb l’altre genoll. Compta les ovelles de la molinera, i el total li interessa tant que torna a començar. Al matí el trobes assegut, ple de rosada, mirant com la marmota cava i ho deixa córrer.',
     },
     sights: [
@@ -113,8 +113,8 @@ export const stages: StageContent[] = [
     lengthM: 24400,
     story: {
       en: 'Nine felt tents stand in the palm, and the herders make room for you. That night a hailstorm comes over the plain. You hear it roaring on every side, yet hardly a stone falls on the camp. At sunrise the great fingers seem more curved than you remembered. “They always look so, after weather,” says a grandmother, rocking a cradle with her foot. “It’s the light.” Tumble, who was awake, says he thought he heard a creak. But he often thinks he hears things, being the only one up.',
-      es: 'En la palma hay nueve tiendas de fieltro, y los pastores te hacen sitio. Esa noche cruza la llanura una granizada. La oyes rugir por todas partes, pero en el campamento apenas cae una piedra. Al salir el sol, los enormes dedos parecen más curvados de lo que recordabas. «Siempre lo parecen después de una tormenta», dice una abuela, meciendo una cuna con el pie. «Es la luz». Tumbo, que estaba despierto, cree haber oído un crujido. Pero a menudo cree oír cosas, como es el único que no duerme.',
-      ca: 'Al palmell hi ha nou tendes de feltre, i els pastors et fan lloc. Aquella nit una pedregada travessa la plana. La sents bramar pertot arreu, però al campament amb prou feines hi cau cap pedra. A la sortida del sol, els dits enormes semblen més corbats que no recordaves. «Sempre ho semblen, després d’un temporal», diu una àvia, gronxant un bressol amb el peu. «És la llum». En Còdol, que estava despert, creu que ha sentit un cruixit. Però sovint creu que sent coses, com que és l’únic que no dorm.',
+      es: 'En la palma hay nueve tiendas de fieltro, y los pastores te hacen sitio. Esa noche cruza la llanura una granizada. La oyes rugir por todas partes, pero en el campamento apenas cae una piedra. Al salir el sol, los enormes dedos parecen más curvados de lo que recordabas. «Siempre lo parecen después de una tormenta», dice una abuela, meciendo una cuna con el pie. «Es la luz». Tumbo, que estaba despierto, cree haber oído un crujido. Pero a menudo cree oír cosas, porque es el único que no duerme.',
+      ca: 'Al palmell hi ha nou tendes de feltre, i els pastors et fan lloc. Aquella nit una pedregada travessa la plana. La sents bramar pertot arreu, però al campament amb prou feines hi cau cap pedra. A la sortida del sol, els dits enormes semblen més corbats que no recordaves. «Sempre ho semblen, després d’un temporal», diu una àvia, gronxant un bressol amb el peu. «És la llum». En Còdol, que estava despert, creu que ha sentit un cruixit. Però sovint creu que sent coses, perquè és l’únic que no dorm.',
     },
     sights: [
       {
@@ -154,7 +154,7 @@ export const stages: StageContent[] = [
         text: {
           en: 'Water wells from the wrist in one gush an hour. The herders boil their eggs by it, very hard.',
           es: 'El agua brota de la muñeca a razón de un borbotón por hora. Los pastores cronometran así los huevos, que salen durísimos.',
-          ca: 'L’aigua brolla del canell a raó d’un glop per hora. Els pastors hi cronometren els ous, que surten duríssims.',
+          ca: 'L’aigua brolla del canell a raó d’una glopada per hora. Els pastors hi cronometren els ous, que surten duríssims.',
         },
       },
     ],
@@ -165,8 +165,8 @@ export const stages: StageContent[] = [
     lengthM: 24200,
     story: {
       en: 'Three hundred swallows nest in his cousin’s ear, and the noise is tremendous. “And she sleeps through that,” says Tumble. People come here to say things they can tell no one else. You wait while a boy finishes, and then Tumble puts his head in. You try not to listen, but he has a giant’s whisper. “It’s me. I’m not cross that you all went to sleep. It’s just a long time to be quiet by myself.” As you leave, a spring you had not noticed is running down the stone cheek.',
-      es: 'En la oreja de su prima anidan trescientas golondrinas, y el jaleo es tremendo. «Y ella, durmiendo», dice Tumbo. La gente viene aquí a decir lo que no puede contarle a nadie. Esperáis a que termine un muchacho, y luego Tumbo mete la cabeza. Procuras no escuchar, pero susurra como un gigante. «Soy yo. No estoy enfadado porque os durmierais todos. Es solo que es mucho rato para estar callado yo solo». Al marcharte, por la mejilla de piedra baja un manantial que antes no habías visto.',
-      ca: 'A l’orella de la seva cosina hi nien tres-centes orenetes, i el xivarri és tremend. «I ella, dormint», diu en Còdol. La gent hi ve a dir el que no pot explicar a ningú. Espereu que acabi un noi, i després en Còdol hi fica el cap. Mires de no escoltar, però xiuxiueja com un gegant. «Soc jo. No estic enfadat perquè us adormíssiu tots. Només és que és molta estona per estar callat tot sol». Quan marxes, per la galta de pedra baixa una font que abans no havies vist.',
+      es: 'En la oreja de su prima anidan trescientas golondrinas, y el jaleo es tremendo. «Y ella, durmiendo», dice Tumbo. La gente viene aquí a decir lo que no puede contarle a nadie. Esperáis a que termine un muchacho, y luego Tumbo mete la cabeza. Procuras no escuchar, pero susurra como un gigante. «Soy yo. No estoy enfadado porque os durmierais todos. Es que se hace muy largo estar callado yo solo». Al marcharte, por la mejilla de piedra baja un manantial que antes no habías visto.',
+      ca: 'A l’orella de la seva cosina hi nien tres-centes orenetes, i el xivarri és tremend. «I ella, dormint», diu en Còdol. La gent hi ve a dir el que no pot explicar a ningú. Espereu que acabi un noi, i després en Còdol hi fica el cap. Mires de no escoltar, però xiuxiueja com un gegant. «Soc jo. No estic enfadat perquè us adormíssiu tots. Però es fa molt llarg, estar callat tot sol». Quan te’n vas, per la galta de pedra baixa una font que abans no havies vist.',
     },
     sights: [
       {
@@ -221,8 +221,8 @@ export const stages: StageContent[] = [
     lengthM: 28800,
     story: {
       en: 'Larches grow from his grandfather’s chin, and they are dropping their orange needles straight into his nose. As you climb past, the ground draws tight. A long breath goes in, and in, and all the trees lean. Deep in the thicket lies a doe with a late fawn asleep against her. Everything waits. Then the breath is let out again, so slowly that it takes until evening and barely stirs a leaf. “He nearly does that every autumn,” says Tumble. You ask if sleepers can hold back a sneeze. He has never thought about it.',
-      es: 'A su abuelo le crecen alerces en el mentón, y las agujas anaranjadas le caen derechas en la nariz. Mientras subes, el suelo se tensa. Entra un aliento largo, larguísimo, y todos los árboles se inclinan. En la espesura hay una cierva con un cervatillo tardío dormido contra el costado. Todo espera. Después el aire vuelve a salir, tan despacio que tarda hasta la noche y apenas mueve una hoja. «Todos los otoños está a punto», dice Tumbo. Le preguntas si alguien dormido puede aguantarse un estornudo. Nunca lo había pensado.',
-      ca: 'Al seu avi li creixen làrixs a la barbeta, i les agulles ataronjades li cauen de dret al nas. Mentre puges, el terra es tiba. Entra una alenada llarga, llarguíssima, i tots els arbres es vinclen. A l’espessor hi ha una cérvola amb un cervatell tardà adormit al costat. Tot s’espera. Després l’aire torna a sortir, tan a poc a poc que triga fins al vespre i amb prou feines mou cap fulla. «Cada tardor està a punt», diu en Còdol. Li demanes si algú que dorm es pot aguantar un esternut. No hi havia pensat mai.',
+      es: 'A su abuelo le crecen alerces en el mentón, y las agujas anaranjadas le caen derechas en la nariz. Mientras subes, el suelo se tensa. Entra una bocanada larga, larguísima, y todos los árboles se inclinan. En la espesura hay una cierva con un cervatillo tardío dormido contra el costado. Todo espera. Después el aire vuelve a salir, tan despacio que tarda hasta la noche y apenas mueve una hoja. «Todos los otoños le falta poco», dice Tumbo. Le preguntas si alguien dormido puede aguantarse un estornudo. Nunca lo había pensado.',
+      ca: 'Al seu avi li creixen làrixs a la barbeta, i les agulles ataronjades li cauen de dret al nas. Mentre puges, el terra es tiba. Entra una alenada llarga, llarguíssima, i tots els arbres es vinclen. A l’espessor hi ha una cérvola amb un cervatell tardà adormit al costat. Tot espera. Després l’aire torna a sortir, tan a poc a poc que triga fins al vespre i amb prou feines mou cap fulla. «Cada tardor li va d’un pèl», diu en Còdol. Li demanes si algú que dorm es pot aguantar un esternut. No hi havia pensat mai.',
     },
     sights: [
       {
@@ -261,8 +261,8 @@ export const stages: StageContent[] = [
         name: { en: 'The marmot’s lift', es: 'La marmota se sube', ca: 'La marmota s’enfila' },
         text: {
           en: 'She sits down in the road and looks at Tumble until he picks her up. From here on she rides on his head.',
-          es: 'Se sienta en el camino y mira a Tumbo hasta que él la recoge. Desde aquí viaja en su cabeza.',
-          ca: 'S’asseu al camí i mira en Còdol fins que ell la cull. A partir d’aquí li viatja al cap.',
+          es: 'Se sienta en el camino y mira a Tumbo hasta que él la recoge. Desde aquí viaja sobre su cabeza.',
+          ca: 'S’asseu al camí i mira en Còdol fins que ell l’agafa. A partir d’aquí viatja damunt del seu cap.',
         },
       },
       {
@@ -284,7 +284,7 @@ export const stages: StageContent[] = [
     story: {
       en: 'An aunt’s bent arm holds back a whole lake, and just below it lies a village. If she ever straightened it, you say, and then do not finish. Thousands of cranes are coming down to rest on their way south. Tumble wades in to help them land, and they all go up again. So he stands on the bank with his hands behind him, trembling with effort, and manages a count of forty. One crane settles. It tucks its head under its wing, quite near his foot. “Oh,” he says, and off it goes.',
       es: 'El brazo doblado de una tía suya contiene un lago entero, y justo debajo hay una aldea. Si algún día lo estirase, dices, y no acabas la frase. Miles de grullas bajan a descansar camino del sur. Tumbo se mete en el agua para ayudarlas a posarse, y todas vuelven a subir. Así que se queda en la orilla, con las manos atrás, temblando del esfuerzo, y aguanta hasta cuarenta. Una grulla se posa. Esconde la cabeza bajo el ala, muy cerca de su pie. «Oh», dice él, y la grulla se va.',
-      ca: 'El braç plegat d’una tia seva aguanta tot un estany, i just a sota hi ha un poblet. Si mai l’estirés, dius, i no acabes la frase. Milers de grues baixen a reposar camí del sud. En Còdol es fica a l’aigua per ajudar-les a aterrar, i totes es tornen a enlairar. Així que es queda a la riba, amb les mans al darrere, tremolant de l’esforç, i aguanta fins a quaranta. Una grua s’hi posa. Amaga el cap sota l’ala, ben a prop del seu peu. «Oh», fa ell, i la grua se’n va.',
+      ca: 'El braç plegat d’una tia seva aguanta tot un estany, i just a sota hi ha un poblet. Si mai l’estirés, dius, i no acabes la frase. Milers de grues baixen a reposar camí del sud. En Còdol es fica a l’aigua per ajudar-les a aterrar, i totes es tornen a enlairar. Llavors es queda a la riba, amb les mans al darrere, tremolant de l’esforç, i aguanta fins a quaranta. Una grua s’hi posa. Amaga el cap sota l’ala, ben a prop del seu peu. «Oh», fa ell, i la grua se’n va.',
     },
     sights: [
       {
@@ -370,7 +370,7 @@ export const stages: StageContent[] = [
         text: {
           en: 'An echo has been going round this gully for eight hundred years. It says, “Give it b…”',
           es: 'Un eco lleva ocho siglos dando vueltas por este barranco. Dice: «Devuélvem…».',
-          ca: 'Un eco fa vuit segles que volta per aquest barranc. Diu: «Torna-m…».',
+          ca: 'Fa vuit segles que un eco volta per aquest barranc. Diu: «Torna-m…».',
         },
       },
       {
@@ -422,7 +422,7 @@ export const stages: StageContent[] = [
         text: {
           en: 'It is the size of a real one, and has wheels. One ear has been sucked smooth.',
           es: 'Es del tamaño de uno de verdad, y tiene ruedas. Una oreja está lisa de tanto chuparla.',
-          ca: 'És de la mida d’un de debò, i té rodes. Una orella és llisa de tant xuclar-la.',
+          ca: 'És de la mida d’un de debò, i té rodes. Algú li ha deixat una orella llisa de tant xuclar-la.',
         },
       },
       {
@@ -453,8 +453,8 @@ export const stages: StageContent[] = [
     lengthM: 24600,
     story: {
       en: 'You have been climbing the Eldest for two days. From her shoulder you can see all the others, laid out gold in the low sun, and you notice something. Not one is lying comfortably. Every arm is crooked round a village, every knee is keeping the wind off a wood. The first frost is coming down. The marmot has found no burrow, and she is shivering; Tumble lifts her off his head and makes a cave of his hands. He walks on more smoothly than you have ever seen him walk.',
-      es: 'Llevas dos días subiendo por la Mayor. Desde su hombro se ve a todos los demás, dorados bajo el sol poniente, y reparas en algo: ni uno solo está cómodo. Cada brazo rodea una aldea, cada rodilla le quita el viento a un bosque. Empieza a caer la primera helada. La marmota sigue sin madriguera y está tiritando; Tumbo se la baja de la cabeza y le hace una cueva con las manos. Echa a andar con una suavidad que no le conocías.',
-      ca: 'Fa dos dies que puges per la Gran. Des de la seva espatlla es veuen tots els altres, daurats al sol ponent, i t’adones d’una cosa: no n’hi ha ni un que estigui còmode. Cada braç envolta un poblet, cada genoll para el vent a un bosc. Comença a caure la primera glaçada. La marmota encara no té cau i tremola; en Còdol se la treu del cap i li fa una cova amb les mans. Es posa a caminar amb una suavitat que no li coneixies.',
+      es: 'Llevas dos días subiendo por la Mayor. Desde su hombro se ve a todos los demás, dorados bajo el sol poniente, y reparas en algo: ni uno solo está cómodo. Cada brazo rodea una aldea, cada rodilla resguarda un bosque del viento. Empieza a caer la primera helada. La marmota sigue sin madriguera y está tiritando; Tumbo se la baja de la cabeza y le hace una cueva con las manos. Echa a andar con una suavidad que no le conocías.',
+      ca: 'Fa dos dies que puges per la Gran. Des de la seva espatlla es veuen tots els altres, daurats al sol ponent, i t’adones d’una cosa: no n’hi ha ni un que estigui còmode. Cada braç envolta un poblet, cada genoll arrecera un bosc del vent. Comença a caure la primera glaçada. La marmota encara no té cau i tremola; en Còdol se la treu del cap i li fa una cova amb les mans. Es posa a caminar amb una suavitat que no li coneixies.',
     },
     sights: [
       {
@@ -505,8 +505,8 @@ export const stages: StageContent[] = [
     lengthM: 24800,
     story: {
       en: 'One amber eye opens. “Asleep?” she breathes. “Child, none of us is asleep. I sat down for a moment, and a lark dozed off in my hand. Then there were eggs. It happened to us all. We are keeping still.” “Then you heard me?” “Every word. We so wanted to answer.” Tumble starts to jump up, and stops. Inside his hands, the marmot is snoring. Very slowly, he sits down against the Eldest’s cheek. “How long do they sleep?” he whispers. Until spring, you say. Snow begins. He is smiling, and he does not move at all.',
-      es: 'Se abre un ojo de ámbar. «¿Dormidos?», musita. «Criatura, aquí no duerme ninguno. Me senté un momento y se me durmió una alondra en la mano. Luego hubo huevos. A todos nos pasó. Nos estamos quietos, nada más». «Entonces, ¿me oíais?». «Cada palabra. Qué ganas teníamos de contestarte». Tumbo va a dar un salto, y se detiene. Entre sus manos ronca la marmota. Muy despacio, se sienta contra la mejilla de la Mayor. «¿Cuánto duermen?», susurra. Hasta la primavera, le dices. Empieza a nevar. Él sonríe, y no se mueve ni un poco.',
-      ca: 'S’obre un ull d’ambre. «Adormits?», murmura. «Criatura, aquí no dorm cap gegant. Em vaig asseure un moment i se’m va adormir una alosa a la mà. Després hi va haver ous. A tots ens va passar. Només ens estem quiets». «Així, em sentíeu?». «Cada paraula. Quines ganes teníem de contestar-te». En Còdol va per fer un bot, i s’atura. Entre les mans li ronca la marmota. Molt a poc a poc, s’asseu contra la galta de la Gran. «Quant dormen?», xiuxiueja. Fins a la primavera, li dius. Comença a nevar. Ell somriu, i no es mou gens.',
+      es: 'Se abre un ojo de ámbar. «¿Dormidos?», musita. «Criatura, aquí no duerme ninguno. Me senté un momento y se me durmió una alondra en la mano. Luego puso huevos. A todos nos pasó. Nos estamos quietos, nada más». «Entonces, ¿me oíais?». «Cada palabra. Qué ganas teníamos de contestarte». Tumbo va a dar un salto, y se detiene. Entre sus manos ronca la marmota. Muy despacio, se sienta apoyado en la mejilla de la Mayor. «¿Cuánto duermen?», susurra. Hasta la primavera, le dices. Empieza a nevar. Él sonríe, y no se mueve ni un poco.',
+      ca: 'S’obre un ull d’ambre. «Adormits?», murmura. «Criatura, aquí no dorm cap gegant. Em vaig asseure un moment i se’m va adormir una alosa a la mà. Després hi va pondre ous. A tots ens va passar. Només ens estem quiets». «Així, em sentíeu?». «Cada paraula. Quines ganes teníem de contestar-te». En Còdol està a punt de fer un bot, i s’atura. Entre les mans li ronca la marmota. Molt a poc a poc, s’asseu repenjat a la galta de la Gran. «Quant dormen?», xiuxiueja. Fins a la primavera, li dius. Comença a nevar. Ell somriu, i no es mou gens.',
     },
     sights: [
       {

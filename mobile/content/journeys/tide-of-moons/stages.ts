@@ -51,8 +51,8 @@ export const stages: StageContent[] = [
     lengthM: 4200,
     story: {
       en: 'Five round pools lie in the rock, and each holds its own moon, whatever the angle you look from. You wade into Plum’s, and come out with violet ankles. The rims are ridged and pearly, with a kind of hinge at one side. Tolliver paces them out, sideways, twice. The smallest is much the newest. “Basins,” he says. “Natural basins.” But the moons have drawn close together overhead, all five leaning the same way, like relatives in a corridor. He has never seen them do that, and he does not write it down.',
-      es: 'Hay cinco pozas redondas en la roca, y cada una guarda su luna, mires desde donde mires. Te metes en la de la Ciruela y sales con los tobillos morados. Los bordes son estriados, de nácar, con una especie de bisagra a un lado. Don Tolomeo los mide a pasos, de costado, dos veces. La menor es, con mucho, la más reciente. «Pilas», dice. «Pilas naturales». Pero arriba las lunas se han juntado, inclinadas las cinco hacia el mismo sitio, como parientes en un pasillo. Nunca las había visto así, y se olvida de apuntarlo.',
-      ca: 'Hi ha cinc tolls rodons a la roca, i cadascun guarda la seva lluna, t’ho miris des d’on t’ho miris. Et fiques al de la Pruna i en surts amb els turmells morats. Les vores són estriades, de nacre, amb una mena de frontissa en un costat. El senyor Tomeu els amida a passes, de gairell, dos cops. El més petit és, de llarg, el més nou. «Piques», diu. «Piques naturals». Però a dalt les llunes s’han aplegat, decantades totes cinc cap al mateix lloc, com parents en un passadís. No les havia vist mai així, i es descuida d’apuntar-ho.',
+      es: 'Hay cinco pozas redondas en la roca, y cada una guarda su luna, mires desde donde mires. Te metes en la de la Ciruela y sales con los tobillos morados. Los bordes son estriados, de nácar, con una especie de bisagra a un lado. Don Tolomeo los mide a pasos, de costado, dos veces. La poza menor es, con mucho, la más reciente. «Pilas», dice. «Pilas naturales». Pero arriba las lunas se han juntado, inclinadas las cinco hacia el mismo sitio, como parientes en un pasillo. Nunca las había visto así, y se olvida de apuntarlo.',
+      ca: 'Hi ha cinc tolls rodons a la roca, i cadascun guarda la seva lluna, t’ho miris des d’on t’ho miris. Et fiques al de la Pruna i en surts amb els turmells morats. Les vores són estriades, de nacre, amb una mena de frontissa en un costat. El senyor Tomeu els amida a passes, de gairell, dos cops. El toll petit és, de llarg, el més nou. «Piques», diu. «Piques naturals». Però a dalt les llunes s’han aplegat, decantades totes cinc cap al mateix lloc, com parents en un passadís. No les havia vist mai així, i es descuida d’apuntar-ho.',
     },
     sights: [
       {
@@ -74,7 +74,7 @@ export const stages: StageContent[] = [
     story: {
       en: 'On top of the sea stack is a desk the size of a biscuit. “My first posting,” says Tolliver. “I must tell you something. That first time, it really was a mistake. I forgot to carry a seven, and had one bead left over. A blue one. I read the result out in front of everybody.” That night he tore the bead off and flung it into the current. Next year he did the sum perfectly, and there was the bit again. “So perhaps it isn’t in the sea at all. Perhaps it’s just me.”',
       es: 'En lo alto del farallón hay un escritorio del tamaño de una galleta. «Mi primer destino», dice don Tolomeo. «Debo confesarle algo. La primera vez sí fue un error. Olvidé llevarme siete y me sobró una cuenta. Una azul. Leí el resultado delante de todo el mundo». Aquella noche la arrancó del ábaco y la tiró a la corriente. Al año siguiente hizo la suma sin un solo fallo, y allí estaba otra vez el pico. «Así que a lo mejor no está en el mar. A lo mejor soy yo».',
-      ca: 'Dalt de l’escull hi ha un escriptori de la mida d’una galeta. «La meva primera plaça», diu el senyor Tomeu. «Li he de confessar una cosa. El primer cop sí que va ser un error. Em vaig descuidar de portar-ne set i em va sobrar una boleta. Una de blava. Vaig llegir el resultat davant de tothom». Aquella nit la va arrencar de l’àbac i la va llençar al corrent. L’any següent va fer la suma sense cap errada, i l’escaig tornava a ser-hi. «O sigui que potser no és al mar. Potser soc jo».',
+      ca: 'Dalt del faralló hi ha un escriptori de la mida d’una galeta. «La meva primera plaça», diu el senyor Tomeu. «Li he de confessar una cosa. El primer cop sí que va ser un error. Em vaig descuidar de portar-ne set i em va sobrar una boleta. Una de blava. Vaig llegir el resultat davant de tothom». Aquella nit la va arrencar de l’àbac i la va llançar al corrent. L’any següent va fer la suma sense cap errada, i l’escaig tornava a ser-hi. «O sigui que potser no és al mar. Potser soc jo».',
     },
     sights: [
       {
@@ -83,8 +83,8 @@ export const stages: StageContent[] = [
         name: { en: 'Former addresses', es: 'Antiguos domicilios', ca: 'Antics domicilis' },
         text: {
           en: 'A thimble, a pipe bowl and a mustard pot lie in order of size. Tolliver was happiest in the mustard pot.',
-          es: 'Un dedal, una cazoleta de pipa y un tarro de mostaza, por orden de tamaño. Donde más feliz fue don Tolomeo es en el de mostaza.',
-          ca: 'Un didal, una cassoleta de pipa i un pot de mostassa, per ordre de mida. On va ser més feliç el senyor Tomeu és al de mostassa.',
+          es: 'Un dedal, una cazoleta de pipa y un tarro de mostaza, por orden de tamaño. Don Tolomeo nunca fue tan feliz como en el de mostaza.',
+          ca: 'Un didal, una cassoleta de pipa i un pot de mostassa, per ordre de mida. El senyor Tomeu no ha estat mai tan feliç com al de mostassa.',
         },
       },
     ],
@@ -95,8 +95,8 @@ export const stages: StageContent[] = [
     lengthM: 4800,
     story: {
       en: 'You follow the bed of the old current under arches of dripping coral. The drops do not fall straight. They slant ahead of you, every one, and so do the seagrass and your bootlaces. Tolliver hangs a button on a thread, and it points along the causeway like a dog. For a while there is only the clicking of beads. “It is about the size of a haystack,” he whispers, “and it is just past that reef.” He polishes his inkwell on your cuff. Whatever it is, he would like to look tidy.',
-      es: 'Sigues el lecho de la vieja corriente bajo arcos de coral que gotean. Las gotas no caen rectas. Se inclinan todas hacia delante, igual que las algas y que los cordones de tus botas. Don Tolomeo cuelga un botón de un hilo, y el botón señala la calzada como un perdiguero. Durante un rato solo se oye el ábaco. «Tiene el tamaño de un pajar», susurra, «y está justo detrás de ese arrecife». Le saca brillo al tintero contra tu puño. Sea lo que sea, quiere presentarse aseado.',
-      ca: 'Segueixes el llit del vell corrent sota arcs de corall que degoten. Les gotes no cauen dretes. Es decanten totes endavant, igual que les algues i que els cordons de les teves botes. El senyor Tomeu penja un botó d’un fil, i el botó assenyala la calçada com un perdiguer. Durant una estona només se sent l’àbac. «Té la mida d’un paller», xiuxiueja, «i és just darrere d’aquell escull». Enllustra el tinter amb el teu puny. Sigui el que sigui, s’hi vol presentar polit.',
+      es: 'Sigues el lecho de la vieja corriente bajo arcos de coral que gotean. Las gotas no caen rectas. Se inclinan todas hacia delante, igual que las algas y que los cordones de tus botas. Don Tolomeo cuelga un botón de un hilo, y el botón señala la calzada como un perdiguero. Durante un rato solo se oye el ábaco. «Tiene el tamaño de un pajar», susurra, «y está justo detrás de ese arrecife». Le saca brillo al tintero con tu manga. Sea lo que sea, quiere presentarse aseado.',
+      ca: 'Segueixes el llit del vell corrent sota arcs de corall que degoten. Les gotes no cauen dretes. Es decanten totes endavant, igual que les algues i que els cordons de les teves botes. El senyor Tomeu penja un botó d’un fil, i el botó assenyala la calçada com un perdiguer. Durant una estona només se sent l’àbac. «Té la mida d’un paller», xiuxiueja, «i és just darrere d’aquell escull». Enllustra el tinter amb la teva màniga. Sigui el que sigui, s’hi vol presentar ben endreçat.',
     },
     sights: [
       {

@@ -48,7 +48,7 @@ export const extendedStages: StageContent[] = [
         text: {
           en: 'The little Romanesque church is dedicated to Saint Hilary, a French saint on the road from France.',
           es: 'La pequeña iglesia románica está dedicada a san Hilario, un santo francés en el camino de Francia.',
-          ca: 'La petita església romànica és dedicada a sant Hilari, un sant francès al camí de França.',
+          ca: 'La petita església romànica està dedicada a sant Hilari, un sant francès al camí de França.',
         },
       },
       {
@@ -78,7 +78,7 @@ export const extendedStages: StageContent[] = [
         text: {
           en: 'A few houses, a manor and its chapel share a knoll. From here the path runs beside a quiet railway.',
           es: 'Unas pocas casas, una mansión y su capilla comparten un cerro. Desde aquí, el sendero acompaña a una vía de tren tranquila.',
-          ca: 'Quatre cases, un casal i la seva capella comparteixen un pujol. A partir d’aquí, el camí acompanya una via de tren tranquil·la.',
+          ca: 'Quatre cases, un casal i una capella comparteixen un pujol. A partir d’aquí, el camí acompanya una via de tren tranquil·la.',
         },
       },
     ],
@@ -186,7 +186,7 @@ export const extendedStages: StageContent[] = [
         text: {
           en: 'Where the village square should be, there is a pool of steaming water. Catherine of Siena and Lorenzo de’ Medici both came here.',
           es: 'Donde debería estar la plaza hay un estanque de agua humeante. Aquí vinieron Catalina de Siena y Lorenzo el Magnífico.',
-          ca: 'On hi hauria d’haver la plaça hi ha un estany d’aigua fumejant. Hi van venir Caterina de Siena i Llorenç el Magnífic.',
+          ca: 'On hi hauria d’haver la plaça hi ha una gran bassa d’aigua fumejant. Hi van venir Caterina de Siena i Llorenç el Magnífic.',
         },
       },
       {
@@ -196,7 +196,7 @@ export const extendedStages: StageContent[] = [
         text: {
           en: 'Across the river, the fortress of Tentennano grows out of its crag. For centuries it watched everyone who used this road.',
           es: 'Pasado el río, la fortaleza de Tentennano brota de su peñasco. Durante siglos vigiló a todo el que pasaba por este camino.',
-          ca: 'Passat el riu, la fortalesa de Tentennano brolla del penyal. Durant segles va vigilar tothom qui passava per aquest camí.',
+          ca: 'Passat el riu, la fortalesa de Tentennano sorgeix del penyal. Durant segles va vigilar tothom qui passava per aquest camí.',
         },
       },
       {
@@ -205,8 +205,8 @@ export const extendedStages: StageContent[] = [
         name: { en: 'Monte Amiata', es: 'Monte Amiata', ca: 'Monte Amiata' },
         text: {
           en: 'The broad mountain on your right is an old volcano, covered in chestnut and beech. Its heat still warms the springs of the valley.',
-          es: 'La ancha montaña de tu derecha es un viejo volcán cubierto de castaños y hayas. Su calor aún templa los manantiales del valle.',
-          ca: 'La muntanya ampla de mà dreta és un vell volcà cobert de castanyers i faigs. La seva escalfor encara tempera les fonts de la vall.',
+          es: 'La ancha montaña que tienes a la derecha es un viejo volcán cubierto de castaños y hayas. Su calor aún templa los manantiales del valle.',
+          ca: 'La muntanya ampla que tens a mà dreta és un vell volcà cobert de castanyers i faigs. La seva escalfor encara tempera les fonts de la vall.',
         },
       },
       {
@@ -214,7 +214,7 @@ export const extendedStages: StageContent[] = [
         offsetM: 17700,
         name: { en: 'Le Briccole', es: 'Le Briccole', ca: 'Le Briccole' },
         text: {
-          en: 'A small chapel and empty farm buildings remain of a pilgrims’ hospice. Sigeric knew it as Abricula.',
+          en: 'A small chapel and empty farm buildings are all that remain of a pilgrims’ hospice. Sigeric knew it as Abricula.',
           es: 'Una capilla y unos caserones vacíos son lo que queda de un hospital de peregrinos. Sigerico lo conoció como Abricula.',
           ca: 'Una capella i uns casalots buits són el que queda d’un hospital de pelegrins. Sigeric el va conèixer com a Abricula.',
         },
@@ -244,7 +244,7 @@ export const extendedStages: StageContent[] = [
         offsetM: 29800,
         name: { en: 'Below the fortress', es: 'Bajo la fortaleza', ca: 'Sota la fortalesa' },
         text: {
-          en: 'A dirt track enters a wood for the last of the climb. Travellers of the Grand Tour thought this one of the hardest stretches.',
+          en: 'A dirt track enters a wood for the last of the climb. Travellers on the Grand Tour thought this one of the hardest stretches.',
           es: 'Una pista entra en el bosque para rematar la subida. Los viajeros del Grand Tour tenían este tramo por uno de los más duros.',
           ca: 'Una pista entra al bosc per acabar la pujada. Els viatgers del Grand Tour tenien aquest tram per un dels més durs.',
         },

@@ -7,8 +7,8 @@ export const stages: StageContent[] = [
     lengthM: 18500,
     story: {
       en: 'This town grew up around a hospital for pilgrims, run by brothers who wore a Tau on their dark cloaks. Marsh and forest lay all around, so at nightfall they rang a bell, La Smarrita, to guide in anyone who was lost. The tower still stands. So does the habit of feeding strangers: Altopascio is known for its bread.',
-      es: 'El pueblo creció en torno a un hospital de peregrinos, atendido por unos hermanos que llevaban una tau en la capa oscura. Alrededor todo era pantano y bosque, así que al anochecer tocaban una campana, la Smarrita, para guiar a los extraviados. La torre sigue en pie. También la costumbre de dar de comer: Altopascio es famoso por su pan.',
-      ca: 'El poble va créixer al voltant d’un hospital de pelegrins, atès per uns germans que duien una tau a la capa fosca. Tot el voltant era aiguamoll i bosc, i per això al capvespre tocaven una campana, la Smarrita, per guiar els extraviats. La torre encara és dreta. El costum de donar menjar, també: Altopascio té fama pel pa.',
+      es: 'El pueblo creció en torno a un hospital de peregrinos, atendido por unos hermanos que llevaban una tau en la capa oscura. Alrededor todo era pantano y bosque, así que al anochecer tocaban una campana, la Smarrita, para guiar a los extraviados. La torre sigue en pie. También la costumbre de dar de comer al forastero: Altopascio es famoso por su pan.',
+      ca: 'El poble va créixer al voltant d’un hospital de pelegrins, atès per uns germans que duien una tau a la capa fosca. Tot al voltant era aiguamoll i bosc, i per això al capvespre tocaven una campana, la Smarrita, per guiar els extraviats. La torre encara és dreta. El costum de donar menjar al foraster, també: Altopascio té fama pel pa.',
     },
     sights: [
       {
@@ -26,9 +26,9 @@ export const stages: StageContent[] = [
         offsetM: 4000,
         name: { en: 'Antraccoli', es: 'Antraccoli', ca: 'Antraccoli' },
         text: {
-          en: 'The village gathered round a church founded in 777. The present San Michele dates from the twelfth century.',
-          es: 'El pueblo nació en torno a una iglesia fundada en 777. La actual, San Michele, es del siglo XII.',
-          ca: 'El poble va néixer al voltant d’una església fundada l’any 777. L’actual, San Michele, és del segle XII.',
+          en: 'The church of San Michele was founded in 777. Parts of its twelfth-century walls survive in the present building.',
+          es: 'La iglesia de San Michele se fundó en el año 777. El edificio actual conserva parte de los muros del siglo XII.',
+          ca: 'L’església de San Michele es va fundar l’any 777. L’edifici actual conserva part dels murs del segle XII.',
         },
       },
       {
@@ -119,8 +119,8 @@ export const stages: StageContent[] = [
         name: { en: 'Fucecchio', es: 'Fucecchio', ca: 'Fucecchio' },
         text: {
           en: 'A grassy dyke across drained marshland leads to brick towers on a hill. The town grew up to guard the crossing of the Arno.',
-          es: 'Un dique de hierba cruza la marisma desecada hasta unas torres de ladrillo en lo alto. La villa creció guardando el paso del Arno.',
-          ca: 'Un dic d’herba travessa l’aiguamoll dessecat fins a unes torres de maó enturonades. La vila va créixer guardant el pas de l’Arno.',
+          es: 'Un dique cubierto de hierba cruza el pantano desecado hasta unas torres de ladrillo en lo alto. La villa creció para custodiar el paso del Arno.',
+          ca: 'Un dic cobert d’herba travessa l’aiguamoll dessecat fins a unes torres de maó enturonades. La vila va créixer per custodiar el pas de l’Arno.',
         },
       },
       {
@@ -139,8 +139,8 @@ export const stages: StageContent[] = [
         name: { en: 'San Miniato Basso', es: 'San Miniato Basso', ca: 'San Miniato Basso' },
         text: {
           en: 'The lower town has the railway and the shops. All that is left is the hill.',
-          es: 'La parte baja tiene el tren y las tiendas. Ya solo queda la cuesta.',
-          ca: 'La part baixa té el tren i les botigues. Ja només queda la pujada.',
+          es: 'En la parte baja están la estación y las tiendas. Ya solo queda la cuesta.',
+          ca: 'A la part baixa hi ha l’estació i les botigues. Ja només queda la pujada.',
         },
       },
     ],
@@ -174,9 +174,9 @@ export const stages: StageContent[] = [
           ca: 'Carenes de la Val d’Elsa',
         },
         text: {
-          en: 'The tarmac gives way to a white road along the crest. Under an old oak, pilgrims sign a book.',
-          es: 'El asfalto deja paso a un camino blanco por la cresta. Bajo un viejo roble, los peregrinos firman en un libro.',
-          ca: 'L’asfalt deixa pas a un camí blanc per la carena. Sota un roure vell, els pelegrins signen en un llibre.',
+          en: 'The tarmac gives way to a white road along the crest. Pilgrims sign a book kept by the wayside.',
+          es: 'El asfalto deja paso a un camino blanco por la cresta. Los peregrinos firman en un libro que los espera al paso.',
+          ca: 'L’asfalt deixa pas a un camí blanc per la carena. Els pelegrins signen en un llibre que troben de passada.',
         },
       },
       {
@@ -307,8 +307,8 @@ export const stages: StageContent[] = [
         name: { en: 'Badia a Coneo', es: 'Badia a Coneo', ca: 'Badia a Coneo' },
         text: {
           en: 'Vallombrosan monks built this quiet Romanesque abbey, with woods all round it.',
-          es: 'Los monjes de Vallombrosa levantaron esta callada abadía románica, rodeada de bosques.',
-          ca: 'Els monjos de Vallombrosa van aixecar aquesta callada abadia romànica, voltada de boscos.',
+          es: 'Los monjes de Vallombrosa levantaron esta silenciosa abadía románica, rodeada de bosques.',
+          ca: 'Els monjos de Vallombrosa van aixecar aquesta silenciosa abadia romànica, voltada de boscos.',
         },
       },
       {
@@ -338,7 +338,7 @@ export const stages: StageContent[] = [
         text: {
           en: 'This knot of stone lanes is more than a thousand years old. Its small Romanesque church is dedicated to Saint Martin.',
           es: 'Este nudo de callejas de piedra tiene más de mil años. Su pequeña iglesia románica está dedicada a san Martín.',
-          ca: 'Aquest nus de carrerons de pedra té més de mil anys. La petita església romànica és dedicada a sant Martí.',
+          ca: 'Aquest nus de carrerons de pedra té més de mil anys. La petita església romànica està dedicada a sant Martí.',
         },
       },
       {
@@ -347,7 +347,7 @@ export const stages: StageContent[] = [
         name: { en: 'Abbadia a Isola', es: 'Abbadia a Isola', ca: 'Abbadia a Isola' },
         text: {
           en: 'The abbey was founded in 1001, on ground so marshy that it seemed an island. Pilgrims still sleep here.',
-          es: 'La abadía se fundó en 1001, entre tantas marismas que parecía una isla. Los peregrinos siguen durmiendo aquí.',
+          es: 'La abadía se fundó en 1001, entre tantas ciénagas que parecía una isla. Los peregrinos siguen durmiendo aquí.',
           ca: 'L’abadia es va fundar el 1001, entre tants aiguamolls que semblava una illa. Els pelegrins encara hi dormen.',
         },
       },
@@ -382,9 +382,9 @@ export const stages: StageContent[] = [
           ca: 'Castello della Chiocciola',
         },
         text: {
-          en: 'The snail castle is named after the spiral stair inside its round tower.',
-          es: 'El castillo del caracol debe su nombre a la escalera que sube por dentro de su torre redonda.',
-          ca: 'El castell del cargol deu el nom a l’escala que s’enfila per dins la torre rodona.',
+          en: 'The “snail castle” is named after the spiral stair inside its round tower.',
+          es: 'El «castillo del caracol» debe su nombre a la escalera que sube por dentro de su torre redonda.',
+          ca: 'El «castell del cargol» deu el nom a l’escala que s’enfila per dins la torre rodona.',
         },
       },
       {

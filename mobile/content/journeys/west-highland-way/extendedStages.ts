@@ -7,8 +7,8 @@ export const extendedStages: StageContent[] = [
     lengthM: 3300,
     story: {
       en: 'You are back in the glen, this time to look up. The river Nevis runs clear over its stones, and a footbridge by the visitor centre leads to the start of the mountain path. You are barely above sea level, so every metre of the Ben is still to climb. Walkers stand reading the summit forecast, then add a layer.',
-      es: 'Vuelves al valle, esta vez para mirar hacia arriba. El río Nevis corre claro sobre las piedras, y una pasarela junto al centro de visitantes lleva al inicio del sendero. Estás casi al nivel del mar, así que queda por subir cada metro de la montaña. La gente lee el pronóstico de la cumbre y se pone otra capa.',
-      ca: 'Tornes a la vall, aquest cop per mirar amunt. El riu Nevis corre clar damunt les pedres, i una passarel·la vora el centre de visitants duu a l’inici del camí. Ets gairebé a nivell de mar, de manera que queda per pujar cada metre de la muntanya. La gent llegeix la previsió del cim i s’abriga una mica més.',
+      es: 'Vuelves al valle, esta vez para mirar hacia arriba. El río Nevis corre claro sobre las piedras, y una pasarela junto al centro de visitantes lleva al inicio del sendero. Estás casi al nivel del mar, así que queda por subir la montaña entera. La gente lee el pronóstico de la cumbre y se abriga un poco más.',
+      ca: 'Tornes a la vall, aquest cop per mirar amunt. El riu Nevis corre clar damunt les pedres, i una passarel·la vora el centre de visitants duu a l’inici del camí. Ets gairebé al nivell del mar, de manera que queda per pujar la muntanya sencera. La gent llegeix la previsió del cim i s’abriga més.',
     },
     sights: [
       {
@@ -29,8 +29,8 @@ export const extendedStages: StageContent[] = [
     lengthM: 8000,
     story: {
       en: 'A line of cairns leads over the stones to the summit, at 1,345 metres. From 1883 to 1904, observers lived up here and recorded the weather every hour; their walls still stand. Most days there is cloud. If it parts, you see ridge behind ridge, back the way you came. Nobody in Britain is standing higher than you.',
-      es: 'Una fila de hitos cruza el pedregal hasta la cumbre, a 1345 metros. De 1883 a 1904 vivieron aquí observadores que anotaban el tiempo cada hora; sus muros siguen en pie. Casi siempre hay nubes. Si se abren, ves una sierra tras otra, por donde has venido. Nadie en Gran Bretaña tiene los pies más arriba que tú.',
-      ca: 'Una filera de fites travessa el pedregar fins al cim, a 1.345 metres. Del 1883 al 1904 hi van viure observadors que anotaven el temps cada hora; els murs encara s’aguanten. Gairebé sempre hi ha núvols. Si s’obren, veus una carena rere l’altra, per allà on has vingut. Ningú a la Gran Bretanya no té els peus més amunt que tu.',
+      es: 'Una fila de hitos cruza el pedregal hasta la cumbre, a 1345 metros. De 1883 a 1904 vivieron aquí observadores que anotaban el tiempo cada hora; sus muros siguen en pie. Casi siempre hay nubes. Si se abren, ves una sierra tras otra, por donde has venido. Nadie en Gran Bretaña está a más altura que tú.',
+      ca: 'Una filera de fites travessa el pedregar fins al cim, a 1.345 metres. Del 1883 al 1904 hi van viure observadors que anotaven el temps cada hora; els murs encara s’aguanten. Gairebé sempre hi ha núvols. Si s’obren, veus una carena rere l’altra, per allà on has vingut. Ningú a la Gran Bretanya no és més amunt que tu.',
     },
     sights: [
       {

@@ -7,8 +7,8 @@ export const stages: StageContent[] = [
     lengthM: 19000,
     story: {
       en: 'A lane between hedges brings you to a village green with whitewashed houses around it. Drovers once rested here on their way south with Highland cattle, and the Clachan Inn claims a licence dating from 1734. It has been gentle farmland so far. From the last rise you saw a gleam of Loch Lomond, and hills of a different size.',
-      es: 'Un camino entre setos te lleva a una plaza de hierba rodeada de casas encaladas. Aquí descansaban los vaqueros que bajaban al sur con el ganado de las Tierras Altas, y el Clachan Inn presume de licencia desde 1734. Hasta ahora, todo han sido campos suaves. Desde la última loma has visto brillar el lago Lomond, y montes de otro tamaño.',
-      ca: 'Un camí entre bardisses et duu a una plaça d’herba voltada de cases emblanquinades. Aquí reposaven els vaquers que baixaven al sud amb el bestiar de les Terres Altes, i el Clachan Inn presumeix de llicència des del 1734. Fins ara tot han estat camps suaus. Des de l’últim turó has vist lluir el llac Lomond, i muntanyes d’una altra mida.',
+      es: 'Un camino entre setos te lleva a un prado comunal rodeado de casas encaladas. Aquí descansaban los vaqueros que bajaban al sur con el ganado de las Tierras Altas, y el Clachan Inn presume de licencia desde 1734. Hasta ahora, todo han sido campos suaves. Desde la última loma has visto brillar el lago Lomond, y montes de otro tamaño.',
+      ca: 'Un camí entre bardisses et duu a un prat comunal voltat de cases emblanquinades. Aquí reposaven els vaquers que baixaven al sud amb el bestiar de les Terres Altes, i el Clachan Inn presumeix de llicència des del 1734. Fins ara tot han estat camps suaus. Des de l’últim turó has vist lluir el llac Lomond, i muntanyes d’una altra mida.',
     },
     sights: [
       {
@@ -56,7 +56,7 @@ export const stages: StageContent[] = [
         text: {
           en: 'The path is straight and level because it was a railway, which carried its last passengers in 1951.',
           es: 'El sendero es recto y llano porque fue una vía de tren, que llevó a sus últimos viajeros en 1951.',
-          ca: 'El camí és dret i planer perquè havia estat una via de tren, que va dur els últims viatgers el 1951.',
+          ca: 'El camí és recte i planer perquè havia estat una via de tren, que va dur els últims viatgers el 1951.',
         },
       },
       {
@@ -66,7 +66,7 @@ export const stages: StageContent[] = [
         text: {
           en: 'A row of sandstone cottages stands by the Endrick Water. In autumn, salmon leap the falls nearby.',
           es: 'Una hilera de casitas de arenisca se asoma al Endrick. En otoño, los salmones remontan los saltos cercanos.',
-          ca: 'Una filera de casetes de gres s’aboca a l’Endrick. A la tardor, els salmons remunten els salts de la vora.',
+          ca: 'Una filera de casetes de gres s’aboca a l’Endrick. A la tardor, els salmons remunten els salts d’aigua propers.',
         },
       },
     ],
@@ -138,7 +138,7 @@ export const stages: StageContent[] = [
     name: { en: 'Inverarnan', es: 'Inverarnan', ca: 'Inverarnan' },
     lengthM: 22500,
     story: {
-      en: 'The roughest stretch of the way is over: hours of roots and boulders, with the loch always at your left hand. At Inverarnan the Ben Glas Burn pours down the hillside in a long white fall. Across the river, the Drovers Inn dates itself to 1705. It has low ceilings, open fires and a stuffed bear in the hall.',
+      en: 'The roughest stretch of the way is over: hours of roots and boulders, with the loch always on your left. At Inverarnan the Ben Glas Burn pours down the hillside in a long white fall. Across the river, the Drovers Inn dates itself to 1705. It has low ceilings, open fires and a stuffed bear in the hall.',
       es: 'Se acabó el tramo más áspero de la ruta: horas de raíces y peñascos, siempre con el lago a mano izquierda. En Inverarnan, el torrente de Ben Glas se despeña en una larga cascada blanca. Al otro lado del río, el Drovers Inn dice datar de 1705. Tiene techos bajos, chimeneas encendidas y un oso disecado en la entrada.',
       ca: 'S’ha acabat el tram més aspre de la ruta: hores d’arrels i rocs, sempre amb el llac a mà esquerra. A Inverarnan, el torrent de Ben Glas s’estimba en un llarg salt blanc. A l’altra banda del riu, el Drovers Inn diu que és del 1705. Té sostres baixos, llars de foc enceses i un os dissecat a l’entrada.',
     },
@@ -160,7 +160,7 @@ export const stages: StageContent[] = [
         text: {
           en: 'A stone bothy stands unlocked among the trees, free to anyone who needs a roof. Several families once farmed here.',
           es: 'Un refugio de piedra espera entre los árboles, siempre abierto para quien necesite techo. Aquí labraban la tierra varias familias.',
-          ca: 'Un refugi de pedra espera entre els arbres, sempre obert per a qui necessiti sostre. Aquí hi havien conreat unes quantes famílies.',
+          ca: 'Un refugi de pedra espera entre els arbres, sempre obert per a qui necessiti sostre. Aquí havien treballat la terra unes quantes famílies.',
         },
       },
       {
@@ -169,8 +169,8 @@ export const stages: StageContent[] = [
         name: { en: 'Inversnaid', es: 'Inversnaid', ca: 'Inversnaid' },
         text: {
           en: 'A footbridge crosses above a peat-brown waterfall. Gerard Manley Hopkins came in 1881 and wrote a poem in praise of wet, wild places.',
-          es: 'Una pasarela cruza sobre una cascada del color de la turba. Gerard Manley Hopkins vino en 1881 y escribió un poema a lo húmedo y lo salvaje.',
-          ca: 'Una passarel·la creua damunt un salt d’aigua color de torba. Gerard Manley Hopkins hi va venir el 1881 i va escriure un poema als indrets humits i feréstecs.',
+          es: 'Una pasarela cruza sobre una cascada del color de la turba. Gerard Manley Hopkins vino en 1881 y escribió un poema en elogio de los parajes húmedos y salvajes.',
+          ca: 'Una passarel·la creua damunt un salt d’aigua color de torba. Gerard Manley Hopkins hi va venir el 1881 i va dedicar un poema als indrets humits i feréstecs.',
         },
       },
       {
@@ -188,7 +188,7 @@ export const stages: StageContent[] = [
         offsetM: 17700,
         name: { en: 'Doune', es: 'Doune', ca: 'Doune' },
         text: {
-          en: 'The boulders give way to grass and a small bothy. The islet you passed has the name Island I Vow.',
+          en: 'The boulders give way to grass and a small bothy. The islet you passed is called Island I Vow.',
           es: 'Los peñascos dejan paso a la hierba y a un pequeño refugio. El islote que has dejado atrás se llama Island I Vow.',
           ca: 'Els rocs deixen pas a l’herba i a un petit refugi. L’illot que has deixat enrere es diu Island I Vow.',
         },
@@ -200,7 +200,7 @@ export const stages: StageContent[] = [
         text: {
           en: 'At the head of the loch, walkers have long called the Ardlui ferry by raising a ball up a mast.',
           es: 'En la cabecera del lago, a la barca de Ardlui se la llama desde hace años izando una bola en un mástil.',
-          ca: 'A la capçalera del llac, fa anys que la barca d’Ardlui es crida hissant una bola dalt d’un pal.',
+          ca: 'A la capçalera del llac, fa anys que es fa venir la barca d’Ardlui hissant una bola dalt d’un pal.',
         },
       },
     ],
@@ -212,7 +212,7 @@ export const stages: StageContent[] = [
     story: {
       en: 'This very small village has two railway stations, because the lines to Oban and Fort William run along opposite sides of the glen. The bare scars on the hill are lead mines, opened in the eighteenth century. There is gold in these hills too, and people pan the burns for it. You are past halfway.',
       es: 'Este pueblo tan pequeño tiene dos estaciones, porque las líneas de Oban y de Fort William van por lados opuestos del valle. Las cicatrices del monte son minas de plomo, abiertas en el siglo XVIII. En estas montañas también hay oro, y hay quien lo busca con batea en los arroyos. Ya has pasado de la mitad.',
-      ca: 'Aquest poble tan petit té dues estacions, perquè les línies d’Oban i de Fort William passen per bandes oposades de la vall. Les cicatrius de la muntanya són mines de plom, obertes al segle XVIII. En aquests turons també hi ha or, i hi ha qui en busca garbellant els torrents. Ja has passat de la meitat.',
+      ca: 'Aquest poble tan petit té dues estacions, perquè les línies d’Oban i de Fort William passen per bandes oposades de la vall. Les cicatrius de la muntanya són mines de plom, obertes al segle XVIII. En aquests turons també hi ha or, i hi ha qui en busca garbellant la sorra dels torrents. Ja has passat de la meitat.',
     },
     sights: [
       {
@@ -254,7 +254,7 @@ export const stages: StageContent[] = [
           ca: 'Priorat de Sant Fillan',
         },
         text: {
-          en: 'Mossy walls under the trees remain from a priory endowed by Robert the Bruce. The graveyard is older still.',
+          en: 'Mossy walls under the trees are what remains of a priory endowed by Robert the Bruce. The graveyard is older still.',
           es: 'Unos muros con musgo bajo los árboles son lo que queda de un priorato dotado por Robert Bruce. El cementerio es aún más antiguo.',
           ca: 'Uns murs molsosos sota els arbres són el que queda d’un priorat dotat per Robert Bruce. El cementiri encara és més antic.',
         },
@@ -311,8 +311,8 @@ export const stages: StageContent[] = [
         name: { en: 'Bridge of Orchy', es: 'Bridge of Orchy', ca: 'Bridge of Orchy' },
         text: {
           en: 'The army built this stone arch around 1751, as part of its road to Fort William.',
-          es: 'El ejército construyó este arco de piedra hacia 1751, para su camino a Fort William.',
-          ca: 'L’exèrcit va bastir aquest arc de pedra cap al 1751, per al seu camí cap a Fort William.',
+          es: 'El ejército construyó este arco de piedra hacia 1751, como parte del camino militar a Fort William.',
+          ca: 'L’exèrcit va bastir aquest arc de pedra cap al 1751, com a part del camí militar de Fort William.',
         },
       },
       {
@@ -333,8 +333,8 @@ export const stages: StageContent[] = [
     lengthM: 16000,
     story: {
       en: 'You have crossed the edge of Rannoch Moor, with no shelter for hours and water glinting in the peat on every side. The inn takes its name from the king’s soldiers, who were quartered here after Culloden. In front of it rises Buachaille Etive Mòr, the great herdsman of Etive, a pyramid of rock guarding the way into Glen Coe.',
-      es: 'Has cruzado el borde del páramo de Rannoch, horas sin abrigo, con el agua brillando entre la turba. La posada debe su nombre a los soldados del rey, acuartelados aquí tras la batalla de Culloden. Enfrente se alza el Buachaille Etive Mòr, el gran pastor de Etive, una pirámide de roca que guarda la entrada de Glen Coe.',
-      ca: 'Has travessat la vora de l’erm de Rannoch, hores sense aixopluc, amb l’aigua lluint entre la torba. L’hostal deu el nom als soldats del rei, aquarterats aquí després de la batalla de Culloden. Al davant s’alça el Buachaille Etive Mòr, el gran pastor d’Etive, una piràmide de roca que guarda l’entrada de Glen Coe.',
+      es: 'Has bordeado el páramo de Rannoch durante horas, sin abrigo, con el agua brillando entre la turba. La posada debe su nombre a los soldados del rey, acuartelados aquí tras la batalla de Culloden. Enfrente se alza el Buachaille Etive Mòr, el gran pastor de Etive, una pirámide de roca que guarda la entrada de Glen Coe.',
+      ca: 'Has vorejat l’erm de Rannoch durant hores, sense aixopluc, amb l’aigua lluint entre la torba. L’hostal deu el nom als soldats del rei, aquarterats aquí després de la batalla de Culloden. Al davant s’alça el Buachaille Etive Mòr, el gran pastor d’Etive, una piràmide de roca que guarda l’entrada de Glen Coe.',
     },
     sights: [
       {
@@ -450,9 +450,9 @@ export const stages: StageContent[] = [
         offsetM: 2300,
         name: { en: 'Above Loch Leven', es: 'Sobre el lago Leven', ca: 'Sobre el llac Leven' },
         text: {
-          en: 'A steep climb through birches earns the whole length of the loch, with the Pap of Glencoe at its far end.',
-          es: 'Una fuerte subida entre abedules regala el lago entero, con el Pap of Glencoe al fondo.',
-          ca: 'Una forta pujada entre bedolls et regala el llac sencer, amb el Pap of Glencoe al fons.',
+          en: 'A steep climb through birches earns a view down the whole length of the loch, with the Pap of Glencoe at its far end.',
+          es: 'Tras una fuerte subida entre abedules se ve el lago entero, con el Pap of Glencoe al fondo.',
+          ca: 'Després d’una forta pujada entre bedolls es veu el llac sencer, amb el Pap of Glencoe al fons.',
         },
       },
       {
@@ -460,9 +460,9 @@ export const stages: StageContent[] = [
         offsetM: 6800,
         name: { en: 'Lairigmor', es: 'Lairigmor', ca: 'Lairigmor' },
         text: {
-          en: 'The big pass runs under the ridges of the Mamores. The roofless house by the track is Tigh-na-sleubhaich.',
-          es: 'El gran paso discurre bajo las crestas de los Mamores. La casa sin tejado junto a la pista es Tigh-na-sleubhaich.',
-          ca: 'El gran pas s’estén sota les carenes dels Mamores. La casa sense teulada de vora la pista és Tigh-na-sleubhaich.',
+          en: 'The “big pass” runs under the ridges of the Mamores. The roofless house by the track is Tigh-na-sleubhaich.',
+          es: 'El «gran paso» discurre bajo las crestas de los Mamores. La casa sin tejado junto a la pista es Tigh-na-sleubhaich.',
+          ca: 'El «gran pas» s’estén sota les carenes dels Mamores. La casa sense teulada de vora la pista és Tigh-na-sleubhaich.',
         },
       },
       {

@@ -8,7 +8,7 @@ export const stages: StageContent[] = [
     story: {
       en: '“Regulation Four,” says Bodil. “When an address is doubtful, enquire at every stop.” So you enquire. The sawyer has never heard of Number One, and says so before you have finished asking. He takes the letter indoors, where the light is better, and is gone for half an hour. You notice that his timber racks are bare. “Woodworm,” he says, coming back. Bodil has the letter weighed, as she does everywhere. It left the office at ten grams. It is now fifteen. “Damp,” says the sawyer.',
       es: '«Artículo cuarto», dice Bodil. «Ante una dirección dudosa, se preguntará en cada parada». Así que preguntas. El aserrador no ha oído hablar del Número Uno, y lo dice antes de que termines la frase. Se lleva la carta adentro, que hay mejor luz, y tarda media hora. Te fijas en que no le queda un solo tablón. «La carcoma», explica al volver. Bodil manda pesar la carta, como en todas partes. Salió de la estafeta con diez gramos. Ahora pesa quince. «La humedad», dice el aserrador.',
-      ca: '«Article quart», diu la Bodil. «Davant d’una adreça dubtosa, es preguntarà a cada parada». Doncs preguntes. El serrador no ha sentit mai a parlar del Número U, i ho diu abans que acabis la frase. S’endú la carta a dins, que hi ha més claror, i s’hi està mitja hora. T’adones que no li queda ni un tauló. «Els corcs», explica en tornar. La Bodil fa pesar la carta, com a tot arreu. Va sortir de l’estafeta amb deu grams. Ara en fa quinze. «La humitat», diu el serrador.',
+      ca: '«Article quart», diu la Bodil. «Davant d’una adreça dubtosa, es preguntarà a cada parada». O sigui que preguntes. El serrador no ha sentit mai a parlar del Número U, i ho diu abans que acabis la frase. S’endú la carta a dins, que hi ha més claror, i s’hi està mitja hora. T’adones que no li queda ni un tauló. «Els corcs», explica en tornar. La Bodil fa pesar la carta, com a tot arreu. Va sortir de l’estafeta amb deu grams. Ara en fa quinze. «La humitat», diu el serrador.',
     },
     sights: [
       {
@@ -17,7 +17,7 @@ export const stages: StageContent[] = [
         name: { en: 'The first red pole', es: 'El primer poste rojo', ca: 'El primer pal vermell' },
         text: {
           en: 'Nine hundred of them mark the round. Each has a shiny patch at the height where Bodil scratches her chin.',
-          es: 'Novecientos postes señalan la ruta. Todos tienen una calva brillante a la altura donde Bodil se rasca la barbilla.',
+          es: 'Novecientos postes señalan la ruta. Todos tienen una calva brillante a la altura a la que Bodil se rasca la barbilla.',
           ca: 'Nou-cents pals marquen la ruta. Tots tenen un tros lluent a l’altura on la Bodil es grata la barbeta.',
         },
       },
@@ -28,7 +28,7 @@ export const stages: StageContent[] = [
         text: {
           en: 'Something long and heavy went north before you. A curl of fresh pine lies in the rut.',
           es: 'Algo largo y pesado ha pasado hacia el norte. En el surco ha quedado una viruta de pino fresco.',
-          ca: 'Alguna cosa llarga i feixuga ha passat cap al nord. Al solc hi ha quedat un encenall de pi tendre.',
+          ca: 'Alguna cosa llarga i feixuga ha passat cap al nord. Al solc hi ha quedat un encenall de pi acabat de serrar.',
         },
       },
     ],
@@ -40,7 +40,7 @@ export const stages: StageContent[] = [
     story: {
       en: 'Three sisters weave here, in three joined cottages. For nine years they were not speaking, and Bodil carried their letters from one door to the next, correctly stamped, until they ran out of things to be cross about. Each now examines the envelope in private. None can help. The youngest hugs Bodil for rather a long time, with a tape measure. They offer the shed for the night, but Bodil sleeps standing in the lane, as always. “A carrier has no address,” she says. “It saves on forwarding.”',
       es: 'Aquí tejen tres hermanas, en tres casas pared con pared. Estuvieron nueve años sin hablarse, y Bodil les llevó las cartas de una puerta a otra, debidamente franqueadas, hasta que se les acabaron los reproches. Ahora cada una examina el sobre a solas. Ninguna sabe nada. La pequeña abraza a Bodil un rato bastante largo, con una cinta métrica. Le ofrecen el cobertizo, pero ella duerme de pie en el camino, como siempre. «Una cartera no tiene domicilio», dice. «Así no hay que reenviarle nada».',
-      ca: 'Aquí hi teixeixen tres germanes, en tres cases paret per paret. Van estar nou anys renyides, i la Bodil els duia les cartes d’una porta a l’altra, ben franquejades, fins que se’ls van acabar els retrets. Ara cadascuna examina el sobre tota sola. Cap no en sap res. La petita abraça la Bodil una estona força llarga, amb una cinta mètrica. Li ofereixen el cobert, però ella dorm dreta al camí, com sempre. «Una cartera no té domicili», diu. «Així no cal reenviar-li res».',
+      ca: 'Aquí teixeixen tres germanes, en tres cases paret per paret. Van estar nou anys renyides, i la Bodil els duia les cartes d’una porta a l’altra, ben franquejades, fins que se’ls van acabar els retrets. Ara cadascuna examina el sobre tota sola. Cap no en sap res. La petita abraça la Bodil una estona força llarga, amb una cinta mètrica. Li ofereixen el cobert, però ella dorm dreta al camí, com sempre. «Una cartera no té domicili», diu. «Així no cal reenviar-li res».',
     },
     sights: [
       {
@@ -111,8 +111,8 @@ export const stages: StageContent[] = [
     lengthM: 14600,
     story: {
       en: 'At dusk the lake begins to sing, long falling notes that pass under your boots from shore to shore. Bodil listens, turns left, and takes you round a thin place that you would never have seen. The fishers pass the letter from hut to hut, to see if anyone knows the handwriting. Over soup, the oldest asks her, idly, which spot on the whole round she likes best. “Carriers have no preferences.” He nods. “You told me once,” he says. “Birches, wasn’t it?” The letter now weighs ninety grams.',
-      es: 'Al anochecer el lago se pone a cantar: notas largas que te pasan bajo las botas de orilla a orilla. Bodil escucha, tuerce a la izquierda y te hace rodear un tramo fino que nunca habrías visto. Los pescadores se pasan la carta de caseta en caseta, por si alguien conoce la letra. Con la sopa, el más viejo le pregunta, como quien no quiere la cosa, cuál es su rincón preferido. «Las carteras no tienen preferencias». Él asiente. «Una vez me lo dijiste. Había abedules, ¿verdad?». La carta ya pesa noventa gramos.',
-      ca: 'Cap al tard el llac es posa a cantar: notes llargues que et passen sota les botes de riba a riba. La Bodil escolta, tomba a l’esquerra i et fa vorejar un tros prim que no hauries vist mai. Els pescadors es passen la carta de barraca en barraca, per si algú en coneix la lletra. Tot fent la sopa, el més vell li demana, com qui no vol la cosa, quin racó li agrada més. «Les carteres no tenen preferències». Ell fa que sí. «Un cop m’ho vas dir. Hi havia bedolls, oi?». La carta ja pesa noranta grams.',
+      es: 'Al anochecer el lago se pone a cantar: notas largas que te pasan bajo las botas de orilla a orilla. Bodil escucha, tuerce a la izquierda y te hace rodear un tramo fino que nunca habrías visto. Los pescadores se pasan la carta de caseta en caseta, por si alguien conoce la letra. Durante la cena, el más viejo le pregunta, como quien no quiere la cosa, cuál es su rincón preferido. «Las carteras no tienen preferencias». Él asiente. «Una vez me lo dijiste. Había abedules, ¿verdad?». La carta ya pesa noventa gramos.',
+      ca: 'Cap al tard el llac es posa a cantar: notes llargues que et passen sota les botes de riba a riba. La Bodil escolta, tomba a l’esquerra i et fa vorejar un tros prim que no hauries vist mai. Els pescadors es passen la carta de barraca en barraca, per si algú en coneix la lletra. Tot sopant, el més vell li demana, com qui no vol la cosa, quin racó li agrada més. «Les carteres no tenen preferències». Ell fa que sí. «Un cop m’ho vas dir. Hi havia bedolls, oi?». La carta ja pesa noranta grams.',
     },
     sights: [
       {
@@ -205,8 +205,8 @@ export const stages: StageContent[] = [
     lengthM: 14800,
     story: {
       en: 'The sky clears, and green light shakes itself out from peak to peak. You empty the last postbox. It holds a single loose sheet, folded small and marked “To go with the other”, so you tuck it under the string. Bodil is looking down the far side. There is a hollow there, she says, out of the wind, with birches. Each round, if she was early, she allowed herself five minutes in it. She would have liked to show you. But there are lights in it tonight. “Someone has built on it,” she says. “Well. Good for them.”',
-      es: 'Escampa, y una luz verde se sacude de cumbre a cumbre. Vacías el último buzón. Solo hay una hoja muy doblada, con la indicación «Va con la otra», y la metes bajo el cordel. Bodil mira ladera abajo. Allí hay una hondonada, dice, al abrigo del viento, con abedules. En cada reparto, si iba con adelanto, se concedía cinco minutos en ella. Le habría gustado enseñártela. Pero esta noche se ven luces. «Alguien ha edificado», dice. «Bueno. Que la disfrute».',
-      ca: 'S’asserena, i una llum verda s’espolsa de cim a cim. Buides l’última bústia. Només hi ha un full molt plegat, amb la indicació «Va amb l’altra», i el fiques sota el cordill. La Bodil mira vessant avall. Allà hi ha una fondalada, diu, a recer del vent, amb bedolls. A cada repartiment, si anava bé de temps, s’hi concedia cinc minuts. Li hauria agradat ensenyar-te-la. Però aquesta nit s’hi veuen llums. «Algú hi ha edificat», diu. «Bé. Que en gaudeixi».',
+      es: 'Escampa, y una luz verde ondea de cumbre a cumbre. Vacías el último buzón. Solo hay una hoja muy doblada, con la indicación «Va con la otra», y la metes bajo el cordel. Bodil mira ladera abajo. Allí hay una hondonada, dice, al abrigo del viento, con abedules. En cada reparto, si iba con adelanto, se concedía cinco minutos en ella. Le habría gustado enseñártela. Pero esta noche se ven luces. «Alguien ha edificado», dice. «Bueno. Que la disfrute».',
+      ca: 'S’asserena, i una llum verda oneja de cim a cim. Buides l’última bústia. Només hi ha un full molt plegat, amb la indicació «Va amb l’altra», i el fiques sota el cordill. La Bodil mira vessant avall. Allà hi ha una fondalada, diu, a recer del vent, amb bedolls. A cada repartiment, si anava bé de temps, s’hi concedia cinc minuts. Li hauria agradat ensenyar-te-la. Però aquesta nit s’hi veuen llums. «Algú hi ha edificat», diu. «Bé. Que en gaudeixi».',
     },
     sights: [
       {
@@ -248,7 +248,7 @@ export const stages: StageContent[] = [
         text: {
           en: 'Bodil has counted nine hundred, and here is another. The paint is still tacky.',
           es: 'Bodil lleva contados novecientos, y aquí hay otro. La pintura aún está fresca.',
-          ca: 'La Bodil n’ha comptat nou-cents, i aquí n’hi ha un altre. La pintura encara és tendra.',
+          ca: 'La Bodil n’ha comptat nou-cents, i aquí n’hi ha un altre. La pintura encara és fresca.',
         },
       },
       {
