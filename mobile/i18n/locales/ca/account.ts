@@ -24,7 +24,7 @@ export const account: typeof english = {
       'Es renova automàticament a aquest preu fins que la cancel·lis al teu compte de la botiga, almenys 24 hores abans que s’acabi el període. Senda es pot fer servir de franc sense subscripció.',
     subscribe: 'Subscriu-m’hi',
     restore: 'Restaura les compres',
-    loading: 'Consultant el preu a la botiga…',
+    loading: 'S’està consultant el preu…',
     unavailableTitle: 'Botiga no disponible',
     unavailable: 'Ara mateix no es pot connectar amb la botiga. Els teus viatges continuen igual.',
     cancelled: 'Compra cancel·lada. No se t’ha cobrat res.',
@@ -36,7 +36,7 @@ export const account: typeof english = {
   settings: {
     title: 'Configuració',
     walking: 'Caminar',
-    healthAccess: 'Accés a la salut',
+    healthAccess: 'Dades de salut',
     stageNotice: 'Avís d’etapa completada',
     stageNoticeHint: 'L’única notificació que envia Senda.',
     stageNoticeDenied: 'Les notificacions de Senda estan desactivades al telèfon.',
@@ -52,7 +52,7 @@ export const account: typeof english = {
     dark: 'Fosc',
     subscription: 'Subscripció',
     freePlan: 'Caminant',
-    freePlanHint: 'De franc: un viatge cada vegada',
+    freePlanHint: 'De franc: només un viatge alhora',
     voyagerActive: 'Activa',
     voyagerUntil: 'Final del període actual: {{date}}',
     manage: 'Gestiona la subscripció',
@@ -63,6 +63,7 @@ export const account: typeof english = {
     deleteBody: 'Els viatges, el Diari i les monedes s’esborraran d’aquest telèfon.',
     deleteBodySynced:
       'Els viatges, el Diari i les monedes s’esborraran d’aquest telèfon i del núvol. Els telèfons vinculats també els perdran.',
+    deleteConfirm: 'Esborra el progrés',
     deleteAgainTitle: 'Segur?',
     deleteAgainBody: 'Això no es pot desfer.',
     deleteAgainConfirm: 'Esborra-ho per sempre',
@@ -73,12 +74,13 @@ export const account: typeof english = {
     toggle: 'Sincronitza els dispositius',
     status: {
       off: 'Només viatges, monedes i configuració. Mai dades de salut.',
-      syncing: 'Sincronitzant…',
+      syncing: 'S’està sincronitzant…',
       upToDate: 'Al dia',
-      waiting: 'Esperant connexió. Els canvis estan desats i s’enviaran.',
+      waiting: 'A l’espera de connexió. Els canvis estan desats i s’enviaran.',
       signInFailed: 'En pausa, perquè Senda no ha pogut iniciar la sessió.',
       notVoyager: 'Desactivada, perquè no s’ha pogut confirmar la subscripció.',
       accountDeleted: 'Desactivada, perquè s’ha esborrat el teu compte al núvol.',
+      refused: 'El servidor no ha acceptat els canvis. Continuen desats en aquest telèfon.',
     },
     lastSync: 'Última sincronització',
     never: 'Encara cap',
@@ -119,7 +121,7 @@ export const account: typeof english = {
       'Senda no té publicitat, analítiques ni rastrejadors, i mai no ven ni comparteix les teves dades.',
     syncTitle: 'Sincronitzar és decisió teva',
     syncBody:
-      'Senda només contacta amb el seu servidor si actives la sincronització. Aleshores hi desa per on vas de cada viatge i quan ha estat actiu, les monedes, la configuració, l’estat de la subscripció i, si vincules un dispositiu, la teva adreça electrònica.',
+      'Senda només contacta amb el seu servidor si actives la sincronització. Aleshores hi desa per on vas en cada viatge i quan ha estat actiu, les monedes, la configuració, l’estat de la subscripció i, si vincules un dispositiu, la teva adreça electrònica.',
     controlTitle: 'Tu decideixes què es guarda',
     controlBody:
       'La còpia de seguretat del telèfon inclou els viatges, les monedes i la configuració. Pots esborrar el progrés i el compte al núvol des de Configuració quan vulguis.',
@@ -134,6 +136,6 @@ export const account: typeof english = {
       'La botiga d’aplicacions cobra el preu indicat quan confirmes i a l’inici de cada període, llevat que cancel·lis almenys 24 hores abans que s’acabi l’actual.',
     cancelTitle: 'Cancel·lació i reemborsaments',
     cancelBody:
-      'Cancel·la quan vulguis al teu compte de la botiga i conserva Voyager fins al final del període pagat. El progrés i les monedes es queden amb tu. Els reemborsaments segueixen les condicions de la botiga i els teus drets legals.',
+      'Cancel·la quan vulguis al teu compte de la botiga i conserva Voyager fins al final del període pagat. El progrés i les monedes es conserven. Els reemborsaments es regeixen per les condicions de la botiga i pels teus drets legals.',
   },
 };

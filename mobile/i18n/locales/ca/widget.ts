@@ -10,7 +10,7 @@ export const widget: typeof english = {
   arrived: 'Has arribat',
   updated: 'Actualitzat: {{date}}',
   allowAccess: 'Dona accés als passos per continuar caminant',
-  emptyTitle: 'Cap viatge, encara',
+  emptyTitle: 'Encara cap viatge',
   emptyAction: 'Toca i tria un camí',
   notice: {
     channel: 'Etapa completada',

@@ -36,7 +36,7 @@ export const account: typeof english = {
   settings: {
     title: 'Ajustes',
     walking: 'Caminar',
-    healthAccess: 'Acceso a salud',
+    healthAccess: 'Datos de salud',
     stageNotice: 'Aviso de etapa completada',
     stageNoticeHint: 'La única notificación que envía Senda.',
     stageNoticeDenied: 'Las notificaciones de Senda están desactivadas en el teléfono.',
@@ -63,6 +63,7 @@ export const account: typeof english = {
     deleteBody: 'Tus viajes, tu Diario y tus monedas se borrarán de este teléfono.',
     deleteBodySynced:
       'Tus viajes, tu Diario y tus monedas se borrarán de este teléfono y de la nube. Los teléfonos vinculados también los perderán.',
+    deleteConfirm: 'Borrar el progreso',
     deleteAgainTitle: '¿Seguro?',
     deleteAgainBody: 'No se puede deshacer.',
     deleteAgainConfirm: 'Borrar para siempre',
@@ -79,6 +80,7 @@ export const account: typeof english = {
       signInFailed: 'En pausa, porque Senda no ha podido iniciar sesión.',
       notVoyager: 'Desactivada, porque no se ha podido confirmar tu suscripción.',
       accountDeleted: 'Desactivada, porque se ha borrado tu cuenta en la nube.',
+      refused: 'El servidor no ha aceptado tus cambios. Siguen guardados en este teléfono.',
     },
     lastSync: 'Última sincronización',
     never: 'Todavía ninguna',
@@ -88,11 +90,11 @@ export const account: typeof english = {
       'Escribe la misma dirección de correo en cada teléfono. Solo la usamos para enviarte un código de seis cifras.',
     email: 'Correo electrónico',
     sendCode: 'Enviar código',
-    codeBody: 'Hemos enviado un código a {{email}}. Vale durante 10 minutos.',
+    codeBody: 'Hemos enviado un código a {{email}}. Es válido durante 10 minutos.',
     code: 'Código de seis cifras',
     confirm: 'Vincular este dispositivo',
     resend: 'Enviar otro código',
-    resent: 'Hay un código nuevo en camino.',
+    resent: 'Te hemos enviado un código nuevo.',
     changeEmail: 'Usar otra dirección',
     linked: 'Vinculado. Usa la misma dirección en tu otro teléfono.',
     error: {
@@ -134,6 +136,6 @@ export const account: typeof english = {
       'Tu tienda de aplicaciones cobra el precio indicado al confirmar y al empezar cada periodo, salvo que canceles al menos 24 horas antes de que acabe el actual.',
     cancelTitle: 'Cancelación y reembolsos',
     cancelBody:
-      'Cancela cuando quieras en tu cuenta de la tienda y conserva Voyager hasta el final del periodo pagado. Tu progreso y tus monedas se quedan contigo. Los reembolsos se rigen por las condiciones de la tienda y tus derechos legales.',
+      'Cancela cuando quieras en tu cuenta de la tienda y conserva Voyager hasta el final del periodo pagado. Tu progreso y tus monedas se conservan. Los reembolsos se rigen por las condiciones de la tienda y tus derechos legales.',
   },
 };

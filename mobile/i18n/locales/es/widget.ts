@@ -3,7 +3,7 @@ import type { widget as english } from '../en/widget';
 export const widget: typeof english = {
   stage: 'Etapa {{number}}',
   stageOfCount: 'Etapa {{number}} de {{total}}',
-  remaining: 'Faltan {{distance}}',
+  remaining: 'Quedan {{distance}}',
   nextSight: 'Después: {{name}} · {{distance}}',
   paused: 'En pausa',
   finished: 'Viaje completado',
