@@ -1,6 +1,3 @@
-import { type JSX, useState } from 'react';
-import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { type ColorScheme, FONTS } from '@/constants/theme';
 import { type Language, LANGUAGES } from '@/domain/journey';
@@ -9,6 +6,9 @@ import { type AppStore, selectLanguage } from '@/stores/appState';
 import { buildWidgetLayout } from '@/widgets/layout/buildWidgetLayout';
 import { REFERENCE_SIZES } from '@/widgets/layout/widgetLayout';
 import { buildWidgetSnapshot } from '@/widgets/snapshot';
+import { type JSX, useState } from 'react';
+import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import WidgetPreview from './widgetGallery/WidgetPreview';
 import { createWidgetStates, type WidgetState } from './widgetGallery/widgetStates';

@@ -98,14 +98,17 @@ function buildJourneySnapshot(run: Run, language: Language, units: Units): Journ
   };
 }
 
+let emptyScene: SceneSnapshot | undefined;
+
 function buildEmptySnapshot(language: Language): EmptySnapshot {
   const { t } = getI18n(language);
   const route = getBaseRoute(getJourney(EMPTY_STATE_JOURNEY_ID));
+  emptyScene ??= buildSceneSnapshot(route, getProgress(route, 0));
   return {
     title: t('widget.emptyTitle'),
     action: t('widget.emptyAction'),
     link: LIBRARY_LINK,
-    scene: buildSceneSnapshot(route, getProgress(route, 0)),
+    scene: emptyScene,
   };
 }
 

@@ -1,13 +1,13 @@
-import { Image } from 'expo-image';
-import { type JSX, useId } from 'react';
-import { Text, View } from 'react-native';
-import { SvgXml } from 'react-native-svg';
 
 import { journeyImages } from '@/assets/journeys';
 import type { ColorScheme } from '@/constants/theme';
 import type { Point, Rect, Size } from '@/domain/journey';
 import { WIDGET_CORNER_RADIUS, type WidgetLayout } from '@/widgets/layout/widgetLayout';
 import { buildOverlaySvg } from '@/widgets/overlaySvg';
+import { Image } from 'expo-image';
+import { type JSX, useId } from 'react';
+import { Text, View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
 
 type FrameStyle = Size & { position: 'absolute'; left: number; top: number };
 

@@ -6,8 +6,8 @@ import { registerWidgetTaskHandler } from 'react-native-android-widget';
 import type { AppStore } from '@/stores/appState';
 import { createWidgetTaskHandler } from '@/widgets/android/widgetTaskHandler';
 
-import { hasRequestedHealthKitAccess, subscribeToHealthKitSteps } from '../health/healthKit';
 import { refreshFromSystem } from './refreshFromSystem';
+import { hasRequestedHealthKitAccess, subscribeToHealthKitSteps } from '../health/healthKit';
 
 const REFRESH_TASK_NAME = 'refresh';
 const REFRESH_INTERVAL_MINUTES = 30;

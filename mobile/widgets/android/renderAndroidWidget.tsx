@@ -19,10 +19,8 @@ export function renderAndroidWidget(
 ): WidgetRepresentation {
   const size = { width: Math.max(width, MIN_SIDE), height: Math.max(height, MIN_SIDE) };
   const layout = buildWidgetLayout(snapshot, size, now >= snapshot.staleAt);
+  const light = <JourneyWidget layout={layout} scheme="light" />;
+  // A poster looks the same in both schemes, and one tree decodes each tile only once.
   const isThemed = layout.texts.some(({ color }) => color.light !== color.dark);
-  return {
-    light: <JourneyWidget layout={layout} scheme="light" />,
-    // Without a dark tree the library reuses the light bitmap, and decodes each tile once.
-    dark: isThemed ? <JourneyWidget layout={layout} scheme="dark" /> : null,
-  };
+  return isThemed ? { light, dark: <JourneyWidget layout={layout} scheme="dark" /> } : light;
 }

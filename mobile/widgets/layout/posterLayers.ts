@@ -12,6 +12,8 @@ import { type Layers, mergeLayers, type TextLayer } from './widgetLayout';
 
 const MARGIN = 14;
 const CAPTION_HEIGHT = 52;
+/** In a shorter widget the badge would cover the avatar. */
+const MIN_HEIGHT_FOR_SIGHT = 148;
 const DETAIL_STYLE: TextStyle = { font: 'semibold', fontSize: 12, color: OVER_ART.text };
 const TITLE_STYLE: TextStyle = { font: 'title', fontSize: 17, color: OVER_ART.text };
 const PERCENT_STYLE: TextStyle = { font: 'title', fontSize: 21, color: OVER_ART.text };
@@ -94,6 +96,7 @@ export function createSmallPoster(journey: JourneySnapshot, size: Size, notices:
 
 export function createMediumPoster(journey: JourneySnapshot, size: Size, notices: Notices): Layers {
   const { accessBanner, staleText } = notices;
+  const hasRoomForSight = size.height >= MIN_HEIGHT_FOR_SIGHT;
   const detailLine = getCaptionLine(size, 24, 17);
   const details = [journey.stageText, journey.stageName, journey.remainingText].join(' · ');
   return createPoster(size, {
@@ -108,7 +111,7 @@ export function createMediumPoster(journey: JourneySnapshot, size: Size, notices
         ? createTextLayer(accessBanner.text, detailLine, BANNER_STYLE)
         : createTextLayer(details, detailLine, DETAIL_STYLE),
     ],
-    badgeText: journey.statusText ?? staleText ?? journey.sightText,
+    badgeText: journey.statusText ?? staleText ?? (hasRoomForSight ? journey.sightText : null),
     link: (accessBanner ?? journey).link,
     labelParts: [accessBanner?.text ?? staleText, journey.accessibilityLabel, journey.sightText],
   });

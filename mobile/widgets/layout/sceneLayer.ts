@@ -23,7 +23,8 @@ export function createSceneLayer(
   const { journeyId, sceneHeight, avatar } = scene;
   const scale = Math.max(frame.width / SCENE_WIDTH, frame.height / sceneHeight, MIN_SCALE);
   const cropSize = { width: frame.width / scale, height: frame.height / scale };
-  const depth = Math.min(cropSize.height - avatarY / scale, MAX_DEPTH_BELOW_AVATAR);
+  const headroom = Math.max(avatarY / scale, AVATAR_SIZE.height + 4);
+  const depth = Math.min(cropSize.height - headroom, MAX_DEPTH_BELOW_AVATAR);
   const center = { x: avatar.x, y: avatar.y + depth - cropSize.height / 2 };
   const crop = getCrop(center, cropSize, sceneHeight);
 
