@@ -1,6 +1,5 @@
-import axios from 'axios';
-
 import type { RevisionListener, SyncPosition } from '@/sync/syncServices';
+import axios from 'axios';
 
 const POLL_INTERVAL_MS = 2_000;
 

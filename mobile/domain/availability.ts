@@ -23,3 +23,7 @@ export function isHeroModeAvailable(journey: Journey, runs: Run[]): boolean {
 export function findUnfinishedRun(runs: Run[], journeyId: string): Run | undefined {
   return runs.findLast((run) => run.journeyId === journeyId && isUnfinished(run));
 }
+
+export function hasCompletedRun(runs: Run[], journeyId: string): boolean {
+  return runs.some((run) => run.journeyId === journeyId && run.state === 'completed');
+}

@@ -15,17 +15,18 @@ type ReadRangeInput = {
   days: DailyCredit[];
   today: LocalDate;
   unfinishedRuns: { startedAt: Instant; unreadSince: Instant | null }[];
-  includesRecentDays: boolean;
+  /** An earlier date to include, if any. */
+  rereadFrom: LocalDate | null;
 };
 
 /** Returns the date from which a refresh reads through `today`. */
 export function getFirstReadDate(input: ReadRangeInput): LocalDate {
-  const { days, today, unfinishedRuns, includesRecentDays } = input;
+  const { days, today, unfinishedRuns, rereadFrom } = input;
   // A day after `today` exists only when the clock has been set back.
   const latestStepDay = days.findLast((day) => day.steps > 0 && day.date <= today);
   const candidates = [latestStepDay ? shiftDate(latestStepDay.date, -OVERLAP_DAY_COUNT) : today];
-  if (includesRecentDays) {
-    candidates.push(getFirstRecentDate(today));
+  if (rereadFrom !== null) {
+    candidates.push(rereadFrom);
   }
   for (const { startedAt, unreadSince } of unfinishedRuns) {
     const since = latestStepDay ? unreadSince : startedAt;

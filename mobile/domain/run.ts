@@ -62,3 +62,8 @@ export function isUnfinished(run: Run): boolean {
 export function getEditTimestamp(previous: Instant, now: Instant): Instant {
   return Math.max(now, previous + 1);
 }
+
+/** Returns when a finished run was completed or abandoned. */
+export function getEndedAt(run: Run): Instant {
+  return run.completedAt ?? run.stateUpdatedAt;
+}

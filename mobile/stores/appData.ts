@@ -1,5 +1,5 @@
-import { FREE_ENTITLEMENT, type Entitlement } from '@/domain/entitlement';
 import type { TrackedRun } from '@/domain/crediting';
+import { FREE_ENTITLEMENT, type Entitlement } from '@/domain/entitlement';
 import type { Celebration, DailyCredit, EarnedCoin, Instant, LocalDate } from '@/domain/run';
 import type { Settings, Units } from '@/domain/settings';
 import type { HealthPermissionStatus } from '@/services/health/healthSource';
@@ -54,8 +54,8 @@ export type AppData = {
 
   healthStatus: HealthPermissionStatus | null;
   lastReadAt: Instant | null;
-  /** The latest date on which the last 30 days were read again. */
-  recentDaysReadOn: LocalDate | null;
+  /** The latest daily read of the last 30 days, and the date at which it failed, if it did. */
+  dailyReread: { date: LocalDate; pendingFrom: LocalDate | null } | null;
 };
 
 export const INITIAL_SYNC_DATA: SyncData = {
@@ -88,7 +88,7 @@ export function createInitialData(units: Units): AppData {
     hasImportedBackup: false,
     healthStatus: null,
     lastReadAt: null,
-    recentDaysReadOn: null,
+    dailyReread: null,
   };
 }
 

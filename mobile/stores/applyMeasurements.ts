@@ -1,6 +1,7 @@
 import { addCelebrations } from '@/domain/celebrations';
 import { awardCoins } from '@/domain/coins';
 import { creditRun } from '@/domain/crediting';
+import type { DayBounds } from '@/domain/dayHistory';
 import { recordMeasurement, type DayMeasurement } from '@/domain/dayMeasurement';
 import type { Route } from '@/domain/route';
 import type { Instant } from '@/domain/run';
@@ -13,14 +14,14 @@ export type CreditTarget = { entry: RunEntry; route: Route };
 export type HealthRead = {
   /** Oldest first. */
   measurements: DayMeasurement[];
-  /** Start of the day whose read failed, or null if every day was read. */
-  failedAt: Instant | null;
+  /** The day whose read failed, or null if every day was read. */
+  failedDay: DayBounds | null;
 };
 
 function creditTarget(
   data: AppData,
   { entry, route }: CreditTarget,
-  { measurements, failedAt }: HealthRead,
+  { measurements, failedDay }: HealthRead,
   now: Instant,
 ): AppData {
   const totalM = route.totalM;
@@ -41,9 +42,9 @@ function creditTarget(
   const creditedEntry: RunEntry = {
     ...tracked,
     unreadSince:
-      entry.unreadSince === null || failedAt === null
+      entry.unreadSince === null || failedDay === null
         ? null
-        : Math.max(entry.unreadSince, failedAt),
+        : Math.max(entry.unreadSince, failedDay.startsAt),
     syncMark: run === entry.run ? entry.syncMark : markChanged(entry.syncMark),
   };
   const newCoins = awardedCoins.map((coin): CoinEntry => ({ coin, syncMark: 'unsent' }));

@@ -1,5 +1,5 @@
-import { shallow } from 'zustand/vanilla/shallow';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { getDayAt } from '@/domain/dayHistory';
 import { toLocalDate } from '@/domain/localDate';

@@ -306,6 +306,17 @@ describe('read range', () => {
     await refreshAt('2026-06-15T13:00');
     expect(getReadDates()).toHaveLength(3);
   });
+
+  test('continues an interrupted read of the 30 days at the day that failed', async () => {
+    const { health, refreshAt, getReadDates } = await setUp();
+    health.failReads(toInstant('2026-06-12T00:00'));
+    await refreshAt('2026-06-15T12:00');
+    getReadDates();
+
+    health.allowReads();
+    await refreshAt('2026-06-15T13:00');
+    expect(getReadDates()).toEqual([12, 13, 14, 15]);
+  });
 });
 
 describe('changes to the run', () => {

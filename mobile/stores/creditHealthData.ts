@@ -2,14 +2,14 @@ import { getRequiredParts } from '@/domain/crediting';
 import { getDayAt, getDayBounds, putDay, type DayBounds } from '@/domain/dayHistory';
 import type { DayMeasurement } from '@/domain/dayMeasurement';
 import { shiftDate } from '@/domain/localDate';
-import { getFirstReadDate } from '@/domain/readRange';
+import { getFirstReadDate, getFirstRecentDate } from '@/domain/readRange';
 import type { Route } from '@/domain/route';
 import type { DailyCredit, Instant, LocalDate, Run } from '@/domain/run';
 import type { HealthSource } from '@/services/health/healthSource';
 
 import type { AppData, RunEntry } from './appData';
-import type { RefreshTrigger } from './appState';
 import { applyMeasurements, type CreditTarget, type HealthRead } from './applyMeasurements';
+import type { RefreshTrigger } from './appState';
 import type { DataAccess } from './storeContext';
 
 const EMPTY_DAY = { steps: 0, distanceM: null, dawnSteps: 0, latestSampleEndsAt: null, parts: [] };
@@ -58,10 +58,10 @@ async function readDays(
         measurements.push({ ...reading, ...bounds, parts });
       }
     } catch {
-      return { measurements, failedAt: startsAt };
+      return { measurements, failedDay: bounds };
     }
   }
-  return { measurements, failedAt: null };
+  return { measurements, failedDay: null };
 }
 
 function getTargets(context: CreditContext, data: AppData): CreditTarget[] {
@@ -69,6 +69,11 @@ function getTargets(context: CreditContext, data: AppData): CreditTarget[] {
     const route = context.findRunRoute(entry.run);
     return route ? [{ entry, route }] : [];
   });
+}
+
+/** Returns the first date that today's read of the last 30 days has yet to cover, or null. */
+function getPendingRereadDate({ dailyReread }: AppData, today: LocalDate): LocalDate | null {
+  return dailyReread?.date === today ? dailyReread.pendingFrom : getFirstRecentDate(today);
 }
 
 /** Returns false if a user action or a merge changed what a read has to ask for. */
@@ -105,7 +110,7 @@ export async function creditHealthData(
   const before = context.getData();
   const entries = getTargets(context, before).map(({ entry }) => entry);
   const today = getDayAt(before.days, context.getNow()).date;
-  const includesRecentDays = trigger === 'foreground' && before.recentDaysReadOn !== today;
+  const rereadFrom = trigger === 'foreground' ? getPendingRereadDate(before, today) : null;
   const firstDate = getFirstReadDate({
     days: before.days,
     today,
@@ -113,7 +118,7 @@ export async function creditHealthData(
       startedAt: run.startedAt,
       unreadSince,
     })),
-    includesRecentDays,
+    rereadFrom,
   });
   const read = await readDays(context.health, planDays(before.days, firstDate, today), entries);
   if (!hasSameQueries(before, context.getData())) {
@@ -121,11 +126,14 @@ export async function creditHealthData(
   }
 
   const now = context.getNow();
-  const hasSucceeded = read.failedAt === null;
+  const hasSucceeded = read.failedDay === null;
   context.updateData((data) => ({
     ...applyMeasurements(data, getTargets(context, data), read, now),
     lastReadAt: hasSucceeded ? now : data.lastReadAt,
-    recentDaysReadOn: hasSucceeded && includesRecentDays ? today : data.recentDaysReadOn,
+    dailyReread:
+      rereadFrom === null
+        ? data.dailyReread
+        : { date: today, pendingFrom: read.failedDay?.date ?? null },
   }));
   return hasSucceeded;
 }

@@ -44,6 +44,6 @@ export function removeAllProgress(data: AppData): AppData {
     widgetRunId: null,
     recoveryNotice: null,
     hasImportedBackup: true,
-    recentDaysReadOn: null,
+    dailyReread: null,
   };
 }

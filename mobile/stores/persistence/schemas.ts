@@ -116,5 +116,5 @@ export const appDataSchema: v.GenericSchema<AppData> = v.object({
     v.picklist(['notRequested', 'granted', 'denied', 'unavailable', 'updateRequired']),
   ),
   lastReadAt: nullableInstant,
-  recentDaysReadOn: v.nullable(v.string()),
+  dailyReread: v.nullable(v.object({ date: v.string(), pendingFrom: v.nullable(v.string()) })),
 });

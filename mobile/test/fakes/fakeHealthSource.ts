@@ -1,3 +1,4 @@
+import { DAY_MS } from '@/domain/localDate';
 import type { Instant } from '@/domain/run';
 import type {
   DayQuery,
@@ -75,6 +76,15 @@ function readSamples(visibleSamples: HealthSample[], query: DayQuery): DayReadin
   };
 }
 
+/** Returns the numbers of the UTC days that `interval` touches. */
+function getDayNumbers({ startsAt, endsAt }: Interval): number[] {
+  const first = Math.floor(startsAt / DAY_MS);
+  return Array.from(
+    { length: Math.floor(endsAt / DAY_MS) - first + 1 },
+    (_, index) => first + index,
+  );
+}
+
 /** A health store of timestamped samples. Its state is JSON, and several devices can share it. */
 export function createFakeHealthSource(getNow: () => Instant) {
   let state: FakeHealthState = {
@@ -84,8 +94,24 @@ export function createFakeHealthSource(getNow: () => Instant) {
     failingFrom: null,
     historyStartsAt: 0,
   };
+  /** An index of `state.samples`, so that a read does not scan years of them. */
+  const samplesByDay = new Map<number, HealthSample[]>();
   const queries: DayQuery[] = [];
   const openedSettings: HealthPermissionStatus[] = [];
+
+  function addSample(sample: HealthSample): void {
+    state.samples.push(sample);
+    for (const dayNumber of getDayNumbers(sample)) {
+      const samples = samplesByDay.get(dayNumber) ?? [];
+      samples.push(sample);
+      samplesByDay.set(dayNumber, samples);
+    }
+  }
+
+  function clearSamples(): void {
+    state.samples = [];
+    samplesByDay.clear();
+  }
 
   const source: HealthSource = {
     async readDay(query) {
@@ -98,8 +124,9 @@ export function createFakeHealthSource(getNow: () => Instant) {
       }
       const now = getNow();
       const isVisible = (sample: HealthSample): boolean => sample.receivedAt <= now;
-      const samples = state.permissionStatus === 'granted' ? state.samples.filter(isVisible) : [];
-      return readSamples(samples, query);
+      const samples = new Set(getDayNumbers(query).flatMap((day) => samplesByDay.get(day) ?? []));
+      const isGranted = state.permissionStatus === 'granted';
+      return readSamples(isGranted ? [...samples].filter(isVisible) : [], query);
     },
     getPermissionStatus: async () => state.permissionStatus,
     async requestPermission() {
@@ -115,20 +142,16 @@ export function createFakeHealthSource(getNow: () => Instant) {
     queries,
     openedSettings,
 
-    addSample(sample: HealthSample): void {
-      state.samples.push(sample);
-    },
+    addSample,
+    clearSamples,
     /** Adds a steps and a distance sample. They default to the instant `getNow` returns. */
     addWalk({ distanceM, steps, startsAt = getNow(), endsAt = startsAt, receivedAt = 0 }: Walk) {
       const times = { startsAt, endsAt, receivedAt };
       const stepCount = steps ?? Math.round((distanceM ?? 0) / 0.75);
-      state.samples.push({ type: 'steps', value: stepCount, ...times });
+      addSample({ type: 'steps', value: stepCount, ...times });
       if (distanceM !== undefined) {
-        state.samples.push({ type: 'distance', value: distanceM, ...times });
+        addSample({ type: 'distance', value: distanceM, ...times });
       }
-    },
-    clearSamples(): void {
-      state.samples = [];
     },
     setPermissionStatus(status: HealthPermissionStatus): void {
       state.permissionStatus = status;
@@ -148,7 +171,9 @@ export function createFakeHealthSource(getNow: () => Instant) {
     },
     exportState: (): FakeHealthState => ({ ...state, samples: [...state.samples] }),
     restoreState(saved: FakeHealthState): void {
-      state = { ...saved, samples: [...saved.samples] };
+      state = { ...saved };
+      clearSamples();
+      saved.samples.forEach(addSample);
     },
   };
 }

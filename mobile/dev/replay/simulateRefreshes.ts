@@ -1,0 +1,60 @@
+import { JOURNEYS } from '@/content/catalog';
+import { getBaseRoute, type Route } from '@/domain/route';
+import type { DailyCredit } from '@/domain/run';
+import { createRun } from '@/domain/runLifecycle';
+import { createInitialData } from '@/stores/appData';
+import { creditHealthData, type CreditContext } from '@/stores/creditHealthData';
+import { putEditedRuns } from '@/stores/runEntries';
+import { createFakeClock } from '@/test/fakes/fakeClock';
+import { createFakeHealthSource, type HealthSample } from '@/test/fakes/fakeHealthSource';
+
+const REFRESH_INTERVAL_MS = 30 * 60_000;
+
+export type ReplayResult = {
+  progressM: number;
+  days: Pick<DailyCredit, 'date' | 'steps' | 'distanceM'>[];
+};
+
+/** Credits `samples` to an endless run, refreshing every 30 minutes until all have arrived. */
+export async function simulateRefreshes(samples: HealthSample[]): Promise<ReplayResult> {
+  if (samples.length === 0) {
+    return { progressM: 0, days: [] };
+  }
+  const firstStartsAt = samples.reduce((min, { startsAt }) => Math.min(min, startsAt), Infinity);
+  const lastEndsAt = samples.reduce(
+    (max, { startsAt, endsAt }) => Math.max(max, endsAt, startsAt + 1),
+    -Infinity,
+  );
+  const finishAt = samples.reduce((max, { receivedAt }) => Math.max(max, receivedAt), lastEndsAt);
+
+  const clock = createFakeClock(firstStartsAt - REFRESH_INTERVAL_MS);
+  const health = createFakeHealthSource(clock.getNow);
+  samples.forEach(health.addSample);
+
+  const [journey] = JOURNEYS;
+  const endlessRoute: Route = { ...getBaseRoute(journey), totalM: Infinity };
+  const options = { journeyId: journey.id, mode: 'normal', extended: false } as const;
+  let data = putEditedRuns(createInitialData('km'), [createRun('replay', options, clock.getNow())]);
+  const context: CreditContext = {
+    health,
+    getNow: clock.getNow,
+    findRunRoute: () => endlessRoute,
+    getData: () => data,
+    updateData(update) {
+      data = update(data);
+    },
+  };
+
+  while (clock.getNow() < finishAt) {
+    clock.advance(REFRESH_INTERVAL_MS);
+    await creditHealthData(context, 'foreground');
+    health.queries.length = 0;
+  }
+
+  return {
+    progressM: data.unfinishedRuns[0].run.progressM,
+    days: data.days
+      .filter(({ startsAt, endsAt }) => endsAt > firstStartsAt && startsAt < lastEndsAt)
+      .map(({ date, steps, distanceM }) => ({ date, steps, distanceM })),
+  };
+}

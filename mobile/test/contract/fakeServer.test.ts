@@ -1,0 +1,4 @@
+import { describeSyncContract } from './describeSyncContract';
+import { createFakeSyncServer } from '../fakes/fakeSyncServer';
+
+describeSyncContract(createFakeSyncServer());
