@@ -16,3 +16,5 @@ export * from './sky';
 export * from './svg';
 export * from './trees';
 export * from './water';
+export * from './cropHills';
+export * from './fells';

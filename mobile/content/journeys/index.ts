@@ -1,2 +1,3 @@
 export { lastLantern } from './last-lantern';
 export { caminoSarria } from './camino-sarria';
+export { viaFrancigena } from './via-francigena';
