@@ -1,3 +1,4 @@
 export { lastLantern } from './last-lantern';
 export { caminoSarria } from './camino-sarria';
 export { viaFrancigena } from './via-francigena';
+export { montserrat } from './montserrat';
