@@ -31,6 +31,14 @@ export function findCoin(coinId: string): Coin | undefined {
   return coinsById.get(coinId);
 }
 
+export function getCoin(coinId: string): Coin {
+  const coin = findCoin(coinId);
+  if (!coin) {
+    throw new Error(`Unknown coinId ${coinId}`);
+  }
+  return coin;
+}
+
 export function getRunRoute(run: RunOptions): Route {
   return getRoute(getJourney(run.journeyId), run);
 }

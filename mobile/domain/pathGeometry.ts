@@ -30,3 +30,22 @@ export function getPathPose(journey: Journey, pathFraction: number): PathPose {
   );
   return { x, y, direction: tangentX < 0 ? -1 : 1 };
 }
+
+const SAMPLE_SPACING = 5;
+const MAX_SEGMENT_COUNT = 200;
+
+/** Returns evenly spaced poses from `startFraction` to `endFraction`, both included. */
+export function samplePathPoses(
+  journey: Journey,
+  startFraction: number,
+  endFraction: number,
+): PathPose[] {
+  const span = endFraction - startFraction;
+  const segmentCount = Math.min(
+    Math.ceil((Math.abs(span) * getPathLength(journey)) / SAMPLE_SPACING),
+    MAX_SEGMENT_COUNT,
+  );
+  return Array.from({ length: segmentCount + 1 }, (_, index) =>
+    getPathPose(journey, startFraction + (span * index) / Math.max(segmentCount, 1)),
+  );
+}

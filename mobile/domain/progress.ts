@@ -54,3 +54,12 @@ export function getNextWaypoint(route: Route, progressM: number): Waypoint | nul
     ? { kind: 'sight', name: sight.name, remainingM: sight.distanceM - progressM }
     : { kind: 'milestone', name: stage.name, remainingM: stageRemainingM };
 }
+
+export type StageStatus = 'reached' | 'current' | 'ahead';
+
+export function getStageStatus(stage: RouteStage, progressM: number): StageStatus {
+  if (progressM >= stage.endM) {
+    return 'reached';
+  }
+  return progressM >= stage.startM ? 'current' : 'ahead';
+}

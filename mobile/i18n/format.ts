@@ -1,5 +1,5 @@
 import type { Language } from '@/domain/journey';
-import type { Instant } from '@/domain/run';
+import type { Instant, LocalDate } from '@/domain/run';
 import type { Units } from '@/domain/settings';
 
 const LOCALE_TAGS: Record<Language, string> = { en: 'en-GB', es: 'es-ES', ca: 'ca-ES' };
@@ -30,6 +30,8 @@ export type Formatter = {
   /** Whole units, for the length of a journey: `114 km`. */
   formatLength(distanceM: number): string;
   formatDate(instant: Instant, style: DateStyle): string;
+  /** Capitalised, to stand alone as a heading. */
+  formatLocalDate(date: LocalDate, style: DateStyle): string;
 };
 
 function createFormatter(language: Language, units: Units): Formatter {
@@ -46,6 +48,9 @@ function createFormatter(language: Language, units: Units): Formatter {
     decimalFormat.format(distanceM / metresPerUnit);
   const formatDistance = (distanceM: number): string =>
     formatDistanceValue(distanceM) + NO_BREAK_SPACE + units;
+  // A cached DateTimeFormat would keep the time zone in which it was created.
+  const formatDate = (instant: Instant, style: DateStyle): string =>
+    new Intl.DateTimeFormat(locale, DATE_STYLES[style]).format(instant);
 
   return {
     units,
@@ -57,9 +62,11 @@ function createFormatter(language: Language, units: Units): Formatter {
       formatDistance(distanceM > 0 ? Math.max(distanceM, metresPerUnit / 10) : 0),
     formatLength: (distanceM) =>
       integerFormat.format(distanceM / metresPerUnit) + NO_BREAK_SPACE + units,
-    // A cached DateTimeFormat would keep the time zone in which it was created.
-    formatDate: (instant, style) =>
-      new Intl.DateTimeFormat(locale, DATE_STYLES[style]).format(instant),
+    formatDate,
+    formatLocalDate: (date, style) => {
+      const text = formatDate(new Date(`${date}T12:00:00`).getTime(), style);
+      return text[0].toUpperCase() + text.slice(1);
+    },
   };
 }
 

@@ -61,6 +61,7 @@ export const account = {
     deleteBody: 'Your journeys, Journal and coins will be deleted from this phone.',
     deleteBodySynced:
       'Your journeys, Journal and coins will be deleted from this phone and from the cloud. Linked phones will lose them too.',
+    deleteConfirm: 'Delete progress',
     deleteAgainTitle: 'Are you sure?',
     deleteAgainBody: 'This cannot be undone.',
     deleteAgainConfirm: 'Delete for good',
@@ -77,6 +78,7 @@ export const account = {
       signInFailed: 'Paused, because Senda could not sign in.',
       notVoyager: 'Switched off, because your subscription could not be confirmed.',
       accountDeleted: 'Switched off, because your cloud account was deleted.',
+      refused: 'The server did not accept your changes. They are kept on this phone.',
     },
     lastSync: 'Last sync',
     never: 'Not yet',
