@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import Button from './Button';
+import Picture from './Picture';
+import Text from './Text';
+
+const BACKGROUND_CLASSES = { surface: 'bg-surface', background: 'bg-background' };
+
+type Props = {
+  image: number;
+  title: string;
+  body: string;
+  action: { label: string; onPress: () => void };
+  background?: keyof typeof BACKGROUND_CLASSES;
+};
+
+export default function Banner({
+  image,
+  title,
+  body,
+  action,
+  background = 'surface',
+}: Props): ReactElement {
+  return (
+    <View className={`gap-3 rounded-card p-4 ${BACKGROUND_CLASSES[background]}`}>
+      <View className="flex-row items-center gap-3">
+        <Picture source={image} contentFit="contain" style={{ width: 84, height: 56 }} />
+        <Text variant="subheading" role="heading" className="flex-1">
+          {title}
+        </Text>
+      </View>
+      <Text variant="caption" tone="muted">
+        {body}
+      </Text>
+      <Button variant="secondary" size="small" {...action} />
+    </View>
+  );
+}
