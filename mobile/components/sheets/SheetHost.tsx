@@ -1,0 +1,54 @@
+import { BlurTargetView } from 'expo-blur';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+
+import { useAppState } from '@/hooks/useAppStore';
+import { SheetControlsContext, type SheetControls, type SheetRequest } from '@/hooks/useSheets';
+
+import CelebrationSheet from './CelebrationSheet';
+import RequestedSheet from './RequestedSheet';
+
+/** Shows the latest requested sheet above `children`, or else the oldest pending celebration. */
+export default function SheetHost({ children }: { children: ReactNode }): ReactElement {
+  const [requests, setRequests] = useState<SheetRequest[]>([]);
+  const celebration = useAppState((state) =>
+    state.hasOnboarded ? state.celebrations.at(0) : undefined,
+  );
+  const blurTargetRef = useRef<View>(null);
+  const request = requests.at(-1);
+  const sheetKey = request?.kind ?? celebration?.id;
+
+  const controls: SheetControls = {
+    openSheet: (next) =>
+      setRequests((current) => [...current.filter(({ kind }) => kind !== next.kind), next]),
+    closeSheet: (kind) => setRequests((current) => current.filter((item) => item.kind !== kind)),
+    closeAllSheets: () => setRequests([]),
+  };
+
+  return (
+    <SheetControlsContext value={controls}>
+      <BlurTargetView ref={blurTargetRef} style={styles.screens}>
+        <View aria-hidden={sheetKey !== undefined} style={styles.screens}>
+          {children}
+        </View>
+      </BlurTargetView>
+      {sheetKey !== undefined && (
+        <Animated.View
+          key={sheetKey}
+          entering={FadeIn}
+          exiting={FadeOut}
+          style={StyleSheet.absoluteFill}
+        >
+          {request ? (
+            <RequestedSheet request={request} blurTargetRef={blurTargetRef} />
+          ) : (
+            celebration && <CelebrationSheet celebration={celebration} />
+          )}
+        </Animated.View>
+      )}
+    </SheetControlsContext>
+  );
+}
+
+const styles = StyleSheet.create({ screens: { flex: 1 } });

@@ -1,0 +1,28 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import SheetHost from '@/components/sheets/SheetHost';
+import ToastHost from '@/components/ToastHost';
+import { useAppState } from '@/hooks/useAppStore';
+import { useForegroundRefresh } from '@/hooks/useForegroundRefresh';
+import { useTheme } from '@/hooks/useTheme';
+
+import { getLinking } from './linking';
+import RootNavigator from './RootNavigator';
+
+export default function AppNavigation(): ReactElement {
+  useForegroundRefresh();
+  const hasOnboarded = useAppState((state) => state.hasOnboarded);
+  const { scheme, colors } = useTheme();
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+
+  return (
+    <NavigationContainer theme={theme} linking={getLinking(hasOnboarded)}>
+      <SheetHost>
+        <RootNavigator />
+      </SheetHost>
+      <ToastHost />
+    </NavigationContainer>
+  );
+}
