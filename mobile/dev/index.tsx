@@ -1,0 +1,7 @@
+import '../global.css';
+
+import { registerRootComponent } from 'expo';
+
+import DevRoot from './DevRoot';
+
+registerRootComponent(DevRoot);
