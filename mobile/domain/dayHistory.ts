@@ -67,6 +67,18 @@ export function getDayBounds(days: DayBounds[], date: LocalDate): DayBounds {
   return { date, startsAt, endsAt, dawnEndsAt };
 }
 
+/** Returns the bounds of each date from `first` through `last`, adjoining the stored days. */
+export function getRangeBounds(days: DayBounds[], first: LocalDate, last: LocalDate): DayBounds[] {
+  const range: DayBounds[] = [];
+  let knownDays = days.slice(Math.max(findIndexThrough(days, first), 0));
+  for (let date = first; date <= last; date = shiftDate(date, 1)) {
+    const bounds = getDayBounds(knownDays, date);
+    range.push(bounds);
+    knownDays = putDay(knownDays, bounds);
+  }
+  return range;
+}
+
 /** Returns the day that contains `instant`. After a time-zone change it may not be the local date. */
 export function getDayAt(days: DayBounds[], instant: Instant): DayBounds {
   let bounds = getDayBounds(days, toLocalDate(instant));

@@ -1,22 +1,15 @@
 import { addCelebrations } from '@/domain/celebrations';
 import { awardCoins } from '@/domain/coins';
 import { creditRun } from '@/domain/crediting';
-import type { DayBounds } from '@/domain/dayHistory';
-import { recordMeasurement, type DayMeasurement } from '@/domain/dayMeasurement';
+import { recordMeasurement } from '@/domain/dayMeasurement';
 import type { Route } from '@/domain/route';
 import type { Instant } from '@/domain/run';
 
 import { markChanged, type AppData, type CoinEntry, type RunEntry } from './appData';
+import type { HealthRead } from './readDays';
 import { putRunEntries } from './runEntries';
 
 export type CreditTarget = { entry: RunEntry; route: Route };
-
-export type HealthRead = {
-  /** Oldest first. */
-  measurements: DayMeasurement[];
-  /** The day whose read failed, or null if every day was read. */
-  failedDay: DayBounds | null;
-};
 
 function creditTarget(
   data: AppData,

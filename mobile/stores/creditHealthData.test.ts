@@ -245,6 +245,14 @@ describe('failed and denied reads', () => {
     expect(await refreshAt('2026-06-24T12:30', 'background')).toBe(10_000);
   });
 
+  test('treats a total that is not a number as a failed read', async () => {
+    const { device, addWalk, refreshAt } = await setUp();
+    addWalk('2026-06-15T09:00', { steps: 100, distanceM: NaN });
+
+    expect(await refreshAt('2026-06-15T10:00')).toBe(0);
+    expect(device.getState().hasReadFailed).toBe(true);
+  });
+
   test('keeps the last status when the status cannot be determined', async () => {
     const { device, health, refreshAt } = await setUp();
     await refreshAt('2026-06-15T10:00');

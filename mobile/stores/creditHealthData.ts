@@ -1,68 +1,20 @@
-import { getRequiredParts } from '@/domain/crediting';
-import { getDayAt, getDayBounds, putDay, type DayBounds } from '@/domain/dayHistory';
-import type { DayMeasurement } from '@/domain/dayMeasurement';
-import { shiftDate } from '@/domain/localDate';
+import { getDayAt, getRangeBounds } from '@/domain/dayHistory';
 import { getFirstReadDate, getFirstRecentDate } from '@/domain/readRange';
 import type { Route } from '@/domain/route';
-import type { DailyCredit, Instant, LocalDate, Run } from '@/domain/run';
+import type { Instant, LocalDate, Run } from '@/domain/run';
 import type { HealthSource } from '@/services/health/healthSource';
 
-import type { AppData, RunEntry } from './appData';
-import { applyMeasurements, type CreditTarget, type HealthRead } from './applyMeasurements';
+import type { AppData } from './appData';
+import { applyMeasurements, type CreditTarget } from './applyMeasurements';
 import type { RefreshTrigger } from './appState';
+import { readDays } from './readDays';
 import type { DataAccess } from './storeContext';
-
-const EMPTY_DAY = { steps: 0, distanceM: null, dawnSteps: 0, latestSampleEndsAt: null, parts: [] };
 
 export type CreditContext = DataAccess & {
   health: HealthSource;
   getNow(): Instant;
   findRunRoute(run: Run): Route | undefined;
 };
-
-/** Returns the bounds of each date in the range, adjoining each other and the stored days. */
-function planDays(days: DailyCredit[], first: LocalDate, last: LocalDate): DayBounds[] {
-  const planned: DayBounds[] = [];
-  const previousIndex = days.findLastIndex((day) => day.date < first);
-  let known: DayBounds[] = days.slice(Math.max(previousIndex, 0));
-  for (let date = first; date <= last; date = shiftDate(date, 1)) {
-    const bounds = getDayBounds(known, date);
-    planned.push(bounds);
-    known = putDay(known, bounds);
-  }
-  return planned;
-}
-
-/** Reads oldest first and stops at the first failure. */
-async function readDays(
-  health: HealthSource,
-  plannedDays: DayBounds[],
-  entries: RunEntry[],
-): Promise<HealthRead> {
-  const measurements: DayMeasurement[] = [];
-  for (const bounds of plannedDays) {
-    const { startsAt, endsAt, dawnEndsAt } = bounds;
-    if (startsAt === endsAt) {
-      // A date that eastward travel skipped has no duration, and a health store rejects its query.
-      measurements.push({ ...bounds, ...EMPTY_DAY });
-      continue;
-    }
-    const intervals = getRequiredParts(entries, bounds);
-    try {
-      const reading = await health.readDay({ startsAt, endsAt, dawnEndsAt, intervals });
-      if (reading) {
-        const parts = intervals.map((part, index) => ({
-          ...part,
-          ...reading.intervalTotals[index],
-        }));
-        measurements.push({ ...reading, ...bounds, parts });
-      }
-    } catch {
-      return { measurements, failedDay: bounds };
-    }
-  }
-  return { measurements, failedDay: null };
-}
 
 function getTargets(context: CreditContext, data: AppData): CreditTarget[] {
   return data.unfinishedRuns.flatMap((entry) => {
@@ -120,7 +72,11 @@ export async function creditHealthData(
     })),
     rereadFrom,
   });
-  const read = await readDays(context.health, planDays(before.days, firstDate, today), entries);
+  const read = await readDays(
+    context.health,
+    getRangeBounds(before.days, firstDate, today),
+    entries,
+  );
   if (!hasSameQueries(before, context.getData())) {
     return creditHealthData(context, trigger);
   }

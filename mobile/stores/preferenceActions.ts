@@ -37,8 +37,13 @@ export function createPreferenceActions(
 
     updateSettings(changes) {
       const { settings } = context.getData();
+      const {
+        units = settings.units,
+        language = settings.language,
+        appearance = settings.appearance,
+      } = changes;
       const updatedAt = getEditTimestamp(settings.updatedAt, getNow());
-      setData({ settings: { ...settings, ...changes, updatedAt }, areSettingsSynced: false });
+      setData({ settings: { units, language, appearance, updatedAt }, areSettingsSynced: false });
       onEdit();
     },
 

@@ -85,7 +85,8 @@ export function createRunActions(context: StoreContext, onEdit: () => void): Run
     },
 
     markProgressViewed(runId, progressM) {
-      if (!findRun(runId) || context.getState().viewedProgressM[runId] === progressM) {
+      const isUnchanged = context.getState().viewedProgressM[runId] === progressM;
+      if (isUnchanged || !findRun(runId) || !Number.isFinite(progressM)) {
         return;
       }
       context.updateData((data) => ({

@@ -68,9 +68,10 @@ export function importBackup(data: AppData, contents: string | null): AppData {
   const merged = mergeRecords(data, { runs, coins, settings, areSettingsSynced: false });
   return {
     ...changeSyncData(merged, {
-      // The switch belongs to the device, so only the device that wrote the file takes it back.
+      // Only the device that wrote the file takes these back. The switch is per device, and a
+      // deletion from an old backup could erase progress made since.
       isEnabled: data.sync.isEnabled || (isRecovery && sync.isEnabled),
-      hasPendingDeletion: sync.hasPendingDeletion,
+      hasPendingDeletion: isRecovery && sync.hasPendingDeletion,
       position: data.sync.position ?? sync.position,
       hasCloudAccount: data.sync.hasCloudAccount || sync.position !== null,
     }),
