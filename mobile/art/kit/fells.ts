@@ -110,7 +110,7 @@ export function paintFell(
   markSurface(
     canvas,
     'blocked',
-    ridge.filter(([, pointY]) => pointY < y + height * 0.78),
+    ridge.map(([pointX, pointY]) => [pointX, Math.min(pointY, y + height * 0.88)]),
   );
   paint(canvas, 'ground', [
     drawPolygon(
