@@ -10,3 +10,5 @@ export { winterPost } from './winter-post';
 export { tideOfMoons } from './tide-of-moons';
 export { emberGate } from './ember-gate';
 export { driftingOrchard } from './drifting-orchard';
+export { caminoFrances } from './camino-frances';
+export { incaTrail } from './inca-trail';

@@ -1,0 +1,7 @@
+import { extendedStages } from './extendedStages';
+import { map } from './map';
+import { overview } from './overview';
+import { stages } from './stages';
+import { defineJourney } from '../../defineJourney';
+
+export const incaTrail = defineJourney({ overview, map, stages, extendedStages });
