@@ -1,0 +1,18 @@
+// Generated from art/scenes/drifting-orchard/route.ts by `npm run render-art`.
+import type { JourneyMap } from '@/domain/journey';
+
+export const map: JourneyMap = {
+  sceneHeight: 2200,
+  pathSvg:
+    'M176 2052C200 2048 217 2050 240 2042C265 2033 283 2028 300 2008C313 1993 316 1979 320 1960C324 1941 322 1928 322 1908C322 1890 331 1876 322 1860C314 1846 302 1842 286 1838C254 1831 232 1852 200 1846C160 1839 141 1816 104 1800C87 1793 68 1798 60 1782C55 1771 60 1760 68 1752C84 1736 106 1749 126 1738C140 1730 150 1723 157 1708C166 1686 158 1670 158 1646C158 1627 158 1614 166 1596C181 1563 210 1555 226 1522C241 1492 246 1470 246 1436C246 1416 247 1402 238 1384C222 1352 190 1347 174 1316C159 1286 156 1263 156 1230C156 1206 146 1191 152 1168C156 1151 163 1141 176 1128C192 1112 213 1116 226 1098C240 1080 242 1063 242 1040C242 1017 232 1003 220 984C206 963 186 958 174 936C159 909 156 887 156 856C156 836 145 822 152 804C165 771 203 772 222 742C237 719 244 700 244 672C244 640 261 622 266 590C270 562 276 543 268 516C259 484 230 475 220 444C210 414 216 392 216 360',
+  milestones: [
+    { pathEnd: 0.10674, labelSide: 'left', landmark: { x: 196, y: 1816 } },
+    { pathEnd: 0.34586, labelSide: 'left', landmark: { x: 244, y: 1606 } },
+    { pathEnd: 0.45106, labelSide: 'right', landmark: { x: 128, y: 1466 } },
+    { pathEnd: 0.55628, labelSide: 'left', landmark: { x: 262, y: 1190 } },
+    { pathEnd: 0.65894, labelSide: 'right', landmark: { x: 134, y: 1024 } },
+    { pathEnd: 0.75293, labelSide: 'left', landmark: { x: 256, y: 800 } },
+    { pathEnd: 0.85208, labelSide: 'right', landmark: { x: 142, y: 604 } },
+    { pathEnd: 1, labelSide: 'right', landmark: { x: 190, y: 330 } },
+  ],
+};
