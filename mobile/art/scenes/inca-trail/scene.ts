@@ -43,7 +43,8 @@ function paintCloudForest(canvas: kit.Canvas): void {
     ...DISTANT,
     lit: '#407c8c',
   });
-  paintCloudBanks(canvas, '30,730,130 340,690,170 230,680,120 380,790,110');
+  paintMassif(canvas, '70,860 112,720 138,636 190,672 240,740', 900, FOREST);
+  paintCloudBanks(canvas, '30,730,130 340,690,170 260,680,110 380,790,110');
   paintMassif(
     canvas,
     '30,1080 80,960 116,860 146,800 178,800 214,720 254,670 290,690 320,780 360,880 410,940',

@@ -199,16 +199,16 @@ export function drawTerraces(terraces: Terraces): kit.Markup {
         ),
       ),
       kit.drawStroke(kit.traceLine(edge), '#f4f4b0', 0.7, 0.7),
-      index > 0 ? [drawShrub(-half - 2, 1), drawShrub(half + 2, 1)] : '',
+      index > 0 && random.chance(0.6) ? [drawShrub(-half - 2, 1), drawShrub(half + 2, 1)] : '',
       index === count - 1
         ? edge
-            .filter(() => random.chance(0.6))
-            .map(([x, y]) => drawShrub(x, y + random.between(7, 13)))
+            .filter(() => random.chance(0.4))
+            .map(([x, y]) => drawShrub(x, y + random.between(3, 16)))
         : '',
     ]);
   });
   return [
-    kit.drawSoftEllipse(-8, count * 9 + bulge, widths[1] * 0.7, 26, '#182850', 0.55),
+    kit.drawSoftEllipse(-8, count * 9 + bulge - 14, widths[1] * 0.7, 26, '#182850', 0.4),
     steps.reverse(),
   ];
 }
