@@ -18,3 +18,4 @@ export * from './trees';
 export * from './water';
 export * from './cropHills';
 export * from './fells';
+export * from './heather';

@@ -12,3 +12,4 @@ export { emberGate } from './ember-gate';
 export { driftingOrchard } from './drifting-orchard';
 export { caminoFrances } from './camino-frances';
 export { incaTrail } from './inca-trail';
+export { glowwormDeep } from './glowworm-deep';

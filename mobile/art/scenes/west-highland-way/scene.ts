@@ -1,7 +1,7 @@
 import * as landmarks from './landmarks';
 import { paintMoor, paintTerrain, RUST_FELL } from './terrain';
 import { drawCottage, drawDistillery, drawViaduct, drawWaymark } from './wayside';
-import { drawStag, HEATHER, HIGHLAND_COW, SCOTS_PINE } from './wildlife';
+import { drawStag, HIGHLAND_COW, SCOTS_PINE } from './wildlife';
 import * as kit from '../../kit';
 
 const ROAD_COLORS = ['#e9e0d4', '#dccdb0'];
@@ -132,14 +132,14 @@ function scatterVegetation(canvas: kit.Canvas): void {
     coverage: 0.4,
     edgeBias: 0.4,
   });
-  kit.scatter(canvas, HEATHER, {
+  kit.scatter(canvas, kit.HEATHER, {
     colors: HEATHER_COLORS,
     range: [1130, 1800],
     spacing: 15,
     coverage: 0.36,
     clusterSize: 170,
   });
-  kit.scatter(canvas, HEATHER, {
+  kit.scatter(canvas, kit.HEATHER, {
     colors: ['#7480d4', '#8c8cdc'],
     range: [2530, 2770],
     spacing: 13,
@@ -226,7 +226,7 @@ function paintCover(canvas: kit.Canvas): void {
     coverage: 0.45,
     clusterSize: 50,
   });
-  kit.scatter(roadCanvas, HEATHER, {
+  kit.scatter(roadCanvas, kit.HEATHER, {
     colors: HEATHER_COLORS,
     range: [244, 330],
     spacing: 12,

@@ -1,0 +1,43 @@
+// Generated from art/scenes/camino-frances/route.ts by `npm run render-art`.
+import type { JourneyMap } from '@/domain/journey';
+
+export const map: JourneyMap = {
+  sceneHeight: 5420,
+  pathSvg:
+    'M206 5304C236 5293 283 5306 286 5274C289 5242 212 5262 214 5230C216 5195 294 5225 296 5190C298 5159 239 5175 226 5146C212 5116 240 5093 240 5060C240 4990 128 4985 128 4915C128 4840 262 4845 262 4770C262 4697 140 4693 140 4620C140 4566 110 4534 110 4480C110 4403 256 4417 256 4340C256 4283 256 4247 256 4190C256 4116 130 4114 130 4040C130 3987 130 3953 130 3900C130 3873 136 3852 156 3834C184 3810 222 3836 250 3812C268 3797 274 3779 274 3756C274 3728 246 3719 238 3692C230 3666 232 3647 232 3620C232 3593 232 3571 214 3550C193 3526 157 3543 136 3520C117 3500 116 3478 116 3450C116 3409 155 3394 166 3354C173 3327 170 3308 170 3280C170 3226 196 3194 196 3140C196 3087 196 3053 196 3000C196 2949 196 2916 196 2865C196 2816 196 2784 196 2735C196 2686 196 2654 196 2605C196 2556 196 2524 196 2475C196 2409 252 2376 252 2310C252 2253 270 2217 270 2160C270 2082 120 2098 120 2020C120 1942 254 1944 254 1866C254 1838 247 1816 226 1798C203 1779 157 1811 150 1782C146 1764 192 1770 188 1752C184 1732 150 1753 136 1738C121 1721 128 1702 128 1680C128 1608 254 1612 254 1540C254 1514 252 1491 232 1474C205 1450 144 1491 140 1456C136 1425 216 1453 214 1422C212 1394 161 1423 142 1402C126 1384 130 1364 130 1340C130 1265 258 1265 258 1190C258 1117 120 1128 120 1055C120 979 262 991 262 915C262 845 136 850 136 780C136 709 266 716 266 645C266 574 130 586 130 515C130 487 132 465 152 446C181 419 223 447 254 422C272 407 280 389 280 366',
+  milestones: [
+    { pathEnd: 0.06927, labelSide: 'right', landmark: { x: 144, y: 5044 } },
+    { pathEnd: 0.09788, labelSide: 'left', landmark: { x: 222, y: 4903 } },
+    { pathEnd: 0.12904, labelSide: 'right', landmark: { x: 164, y: 4756 } },
+    { pathEnd: 0.1593, labelSide: 'left', landmark: { x: 244, y: 4606 } },
+    { pathEnd: 0.18075, labelSide: 'left', landmark: { x: 204, y: 4462 } },
+    { pathEnd: 0.21293, labelSide: 'right', landmark: { x: 172, y: 4336 } },
+    { pathEnd: 0.23529, labelSide: 'right', landmark: { x: 146, y: 4176 } },
+    { pathEnd: 0.26601, labelSide: 'left', landmark: { x: 226, y: 4028 } },
+    { pathEnd: 0.28687, labelSide: 'left', landmark: { x: 222, y: 3890 } },
+    { pathEnd: 0.322, labelSide: 'right', landmark: { x: 184, y: 3744 } },
+    { pathEnd: 0.34399, labelSide: 'right', landmark: { x: 146, y: 3606 } },
+    { pathEnd: 0.37898, labelSide: 'left', landmark: { x: 228, y: 3424 } },
+    { pathEnd: 0.40649, labelSide: 'left', landmark: { x: 262, y: 3270 } },
+    { pathEnd: 0.4278, labelSide: 'right', landmark: { x: 98, y: 3118 } },
+    { pathEnd: 0.44866, labelSide: 'left', landmark: { x: 286, y: 2986 } },
+    { pathEnd: 0.46878, labelSide: 'right', landmark: { x: 110, y: 2846 } },
+    { pathEnd: 0.48815, labelSide: 'left', landmark: { x: 284, y: 2724 } },
+    { pathEnd: 0.50753, labelSide: 'right', landmark: { x: 110, y: 2596 } },
+    { pathEnd: 0.5269, labelSide: 'left', landmark: { x: 286, y: 2458 } },
+    { pathEnd: 0.5532, labelSide: 'right', landmark: { x: 150, y: 2286 } },
+    { pathEnd: 0.57576, labelSide: 'right', landmark: { x: 186, y: 2152 } },
+    { pathEnd: 0.60845, labelSide: 'left', landmark: { x: 222, y: 2004 } },
+    { pathEnd: 0.64056, labelSide: 'right', landmark: { x: 166, y: 1858 } },
+    { pathEnd: 0.69008, labelSide: 'left', landmark: { x: 230, y: 1664 } },
+    { pathEnd: 0.71977, labelSide: 'right', landmark: { x: 160, y: 1530 } },
+    { pathEnd: 0.78127, labelSide: 'left', landmark: { x: 224, y: 1328 } },
+    { pathEnd: 0.81224, labelSide: 'right', landmark: { x: 166, y: 1180 } },
+    { pathEnd: 0.84289, labelSide: 'left', landmark: { x: 210, y: 1044 } },
+    { pathEnd: 0.87455, labelSide: 'right', landmark: { x: 168, y: 904 } },
+    { pathEnd: 0.90371, labelSide: 'left', landmark: { x: 228, y: 768 } },
+    { pathEnd: 0.93336, labelSide: 'right', landmark: { x: 174, y: 636 } },
+    { pathEnd: 0.96327, labelSide: 'left', landmark: { x: 218, y: 504 } },
+    { pathEnd: 1, labelSide: 'right', landmark: { x: 176, y: 298 } },
+  ],
+};
