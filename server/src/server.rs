@@ -22,8 +22,8 @@ use crate::mail::Mailer;
 use crate::sync::hub::ChangeHub;
 use crate::{jobs, routes};
 
-/// More than the two that Argon2 can occupy, so that reads continue beside it.
-const BLOCKING_THREADS_PER_WORKER: usize = 3;
+/// More than the one that Argon2 can occupy, so that reads continue beside it.
+const BLOCKING_THREADS_PER_WORKER: usize = 2;
 
 pub struct AppState {
     pub config: ServerConfig,

@@ -20,8 +20,8 @@ use crate::error::{ApiError, ApiResult};
 
 pub const CODE_LIFETIME_MINUTES: i64 = 10;
 const MAX_ATTEMPTS: i64 = 5;
-/// Each hash takes 19 MiB.
-const MAX_CONCURRENT_HASHES: usize = 2;
+/// Each hash takes 19 MiB and a blocking thread.
+const MAX_CONCURRENT_HASHES: usize = 1;
 
 /// Six digits. Spaces and hyphens are ignored.
 #[derive(Clone, Deserialize, ToSchema)]

@@ -28,7 +28,10 @@ const WRITE_PRAGMAS: &str = "
     PRAGMA synchronous = FULL;
     PRAGMA foreign_keys = ON;
     PRAGMA secure_delete = ON;
-    PRAGMA journal_size_limit = 67108864;
+    PRAGMA temp_store = MEMORY; -- for the savepoint journal
+    PRAGMA cache_size = -16384; -- KiB
+    PRAGMA wal_autocheckpoint = 10000; -- pages; a page changed many times is copied once
+    PRAGMA journal_size_limit = 67108864; -- bytes
 ";
 const READ_PRAGMAS: &str = "
     PRAGMA busy_timeout = 5000;
