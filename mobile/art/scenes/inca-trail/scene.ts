@@ -43,7 +43,7 @@ function paintCloudForest(canvas: kit.Canvas): void {
     ...DISTANT,
     lit: '#407c8c',
   });
-  paintMassif(canvas, '70,860 112,720 138,636 190,672 240,740', 900, FOREST);
+  paintMassif(canvas, '110,900 112,740 138,636 190,672 240,740', 920, FOREST);
   paintCloudBanks(canvas, '30,730,130 340,690,170 260,680,110 380,790,110');
   paintMassif(
     canvas,
@@ -190,7 +190,7 @@ function paintMap(canvas: kit.Canvas): void {
     canvas,
     'air',
     kit
-      .parsePoints('292,140 110,806')
+      .parsePoints('292,140 62,850')
       .map(([x, y]) => kit.drawAt(x, y, settlements.drawCondor(), { rotation: -12 })),
   );
 }
