@@ -13,3 +13,4 @@ export { driftingOrchard } from './drifting-orchard';
 export { caminoFrances } from './camino-frances';
 export { incaTrail } from './inca-trail';
 export { glowwormDeep } from './glowworm-deep';
+export { sleepingGiants } from './sleeping-giants';

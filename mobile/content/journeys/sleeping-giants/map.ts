@@ -1,0 +1,20 @@
+// Generated from art/scenes/sleeping-giants/route.ts by `npm run render-art`.
+import type { JourneyMap } from '@/domain/journey';
+
+export const map: JourneyMap = {
+  sceneHeight: 2760,
+  pathSvg:
+    'M214 2640C210 2621 215 2606 204 2590C188 2566 157 2571 140 2548C121 2523 116 2501 116 2470C116 2445 114 2428 120 2404C126 2380 143 2370 148 2346C154 2318 146 2300 146 2272C146 2246 128 2234 120 2210C112 2184 97 2166 104 2140C111 2116 128 2104 150 2092C176 2078 203 2094 226 2076C246 2060 256 2041 256 2016C256 1986 275 1970 274 1940C273 1912 271 1888 250 1870C227 1850 195 1874 170 1856C150 1842 138 1826 138 1802C138 1774 120 1758 118 1730C116 1705 112 1684 128 1664C148 1640 182 1656 206 1636C227 1619 242 1601 242 1574C242 1544 275 1537 286 1510C297 1485 307 1466 300 1440C293 1416 265 1415 256 1392C246 1366 256 1346 256 1318C256 1287 277 1271 276 1240C275 1208 274 1181 250 1160C221 1134 182 1161 150 1140C129 1126 112 1111 112 1086C112 1053 102 1033 104 1000C106 969 101 943 122 920C148 891 190 911 220 886C241 868 256 850 256 822C256 798 268 783 262 760C255 733 239 721 220 700C202 680 180 677 166 654C151 629 148 609 148 580C148 561 144 548 150 530C156 515 177 512 176 496C174 477 150 478 140 462C128 442 122 427 122 404',
+  milestones: [
+    { pathEnd: 0.07423, labelSide: 'left', landmark: { x: 250, y: 2410 } },
+    { pathEnd: 0.14592, labelSide: 'left', landmark: { x: 262, y: 2166 } },
+    { pathEnd: 0.27096, labelSide: 'right', landmark: { x: 132, y: 1940 } },
+    { pathEnd: 0.37712, labelSide: 'left', landmark: { x: 250, y: 1716 } },
+    { pathEnd: 0.48292, labelSide: 'right', landmark: { x: 132, y: 1484 } },
+    { pathEnd: 0.58551, labelSide: 'right', landmark: { x: 130, y: 1242 } },
+    { pathEnd: 0.70479, labelSide: 'left', landmark: { x: 256, y: 996 } },
+    { pathEnd: 0.82787, labelSide: 'right', landmark: { x: 140, y: 790 } },
+    { pathEnd: 0.92758, labelSide: 'left', landmark: { x: 232, y: 574 } },
+    { pathEnd: 1, labelSide: 'left', landmark: { x: 212, y: 308 } },
+  ],
+};
