@@ -32,7 +32,7 @@ export default function App({ store }: { store: AppStore }): ReactElement | null
               <ActionSheetProvider>
                 <ThemeRoot>
                   <ErrorBoundary Fallback={FaultScreen}>
-                    <AppNavigation />
+                    {(isRetry) => <AppNavigation isRetry={isRetry} />}
                   </ErrorBoundary>
                 </ThemeRoot>
               </ActionSheetProvider>

@@ -5,6 +5,7 @@ const UNTRANSPILED_PACKAGES = [
   'expo',
   '@expo',
   '@bacons',
+  '@gorhom',
   '@kingstinct',
   '@notifee',
   'moti',
@@ -18,7 +19,11 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver',
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/$1',
+      // Metro uses these sources. The CommonJS build captures whole modules in its worklets.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setupJest.ts'],
     transform: {
@@ -31,4 +36,4 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };

@@ -1,13 +1,16 @@
 import { Component, type ComponentType, type ReactNode } from 'react';
 
-type Props = { Fallback: ComponentType<{ onRetry: () => void }>; children: ReactNode };
-type State = { hasError: boolean };
+type Props = {
+  Fallback: ComponentType<{ onRetry: () => void }>;
+  children: (isRetry: boolean) => ReactNode;
+};
+type State = { hasError: boolean; isRetry: boolean };
 
 export default class ErrorBoundary extends Component<Props, State> {
-  state: State = { hasError: false };
+  state: State = { hasError: false, isRetry: false };
 
   static getDerivedStateFromError(): State {
-    return { hasError: true };
+    return { hasError: true, isRetry: true };
   }
 
   render(): ReactNode {
@@ -15,7 +18,7 @@ export default class ErrorBoundary extends Component<Props, State> {
     return this.state.hasError ? (
       <Fallback onRetry={() => this.setState({ hasError: false })} />
     ) : (
-      children
+      children(this.state.isRetry)
     );
   }
 }

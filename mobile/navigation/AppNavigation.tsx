@@ -10,7 +10,12 @@ import { useTheme } from '@/hooks/useTheme';
 import { getLinking } from './linking';
 import RootNavigator from './RootNavigator';
 
-export default function AppNavigation(): ReactElement {
+type Props = {
+  /** True after a render error: start at the first screen, not at the link that may have caused it. */
+  isRetry: boolean;
+};
+
+export default function AppNavigation({ isRetry }: Props): ReactElement {
   useForegroundRefresh();
   const hasOnboarded = useAppState((state) => state.hasOnboarded);
   const { scheme, colors } = useTheme();
@@ -18,7 +23,13 @@ export default function AppNavigation(): ReactElement {
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
 
   return (
-    <NavigationContainer theme={theme} linking={getLinking(hasOnboarded)}>
+    <NavigationContainer
+      theme={theme}
+      linking={getLinking(hasOnboarded)}
+      initialState={
+        isRetry ? { routes: [{ name: hasOnboarded ? 'Tabs' : 'Onboarding' }] } : undefined
+      }
+    >
       <SheetHost>
         <RootNavigator />
       </SheetHost>

@@ -17,6 +17,8 @@ const PAGES = [
   { key: 'privacy', image: illustrations.onboardingPrivacy },
 ] as const;
 
+const PAGE_TOLERANCE = 0.001;
+
 export default function OnboardingScreen(): ReactElement {
   const actions = useAppActions();
   const { t } = useLocale();
@@ -29,7 +31,15 @@ export default function OnboardingScreen(): ReactElement {
   const isLastPage = pageIndex === PAGES.length - 1;
 
   const showNextPage = (): void => {
+    setPageIndex(pageIndex + 1);
     pagerRef.current?.scrollTo({ x: (pageIndex + 1) * width, animated: !isMotionReduced });
+  };
+
+  // Only a page that has come to rest counts, so the scroll that Next starts cannot undo it.
+  const trackPage = (position: number): void => {
+    if (Math.abs(position - Math.round(position)) < PAGE_TOLERANCE) {
+      setPageIndex(Math.round(position));
+    }
   };
 
   const connectHealth = (): void => {
@@ -47,9 +57,7 @@ export default function OnboardingScreen(): ReactElement {
         bounces={false}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) =>
-          setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
-        }
+        onScroll={({ nativeEvent }) => trackPage(nativeEvent.contentOffset.x / width)}
       >
         {PAGES.map(({ key, image }, index) => (
           <OnboardingCard

@@ -2,7 +2,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   useBottomSheetTimingConfigs,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, BackHandler, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -47,6 +47,7 @@ export default function Sheet({
   const screen = useScreenSize();
   const animationConfigs = useBottomSheetTimingConfigs({ duration: 450 });
   const headingRef = useRef<View>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
   const isLargeText = useIsLargeText();
   const hasFooter = !!actions && !isLargeText && screen.height >= MIN_HEIGHT_FOR_FOOTER;
 
@@ -64,6 +65,16 @@ export default function Sheet({
     }
   };
 
+  const footer = (
+    <View
+      className="gap-2 border-t border-raised bg-surface px-5 pt-3"
+      style={{ paddingBottom: insets.bottom + 12 }}
+      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+    >
+      {actions}
+    </View>
+  );
+
   return (
     <View
       role="dialog"
@@ -80,7 +91,7 @@ export default function Sheet({
         onPress={onClose}
         className="absolute inset-0"
       />
-      <SheetFooterContext value={actions}>
+      <SheetFooterContext value={footer}>
         <BottomSheet
           // The library's defaults would merge the content into one element with an English label.
           accessible={false}
@@ -103,15 +114,11 @@ export default function Sheet({
             backgroundColor: colors.surface,
           }}
         >
-          <BottomSheetScrollView
-            enableFooterMarginAdjustment={hasFooter}
-            keyboardShouldPersistTaps="handled"
-            tabIndex={0}
-          >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
             {art}
             <View
               className="gap-4 px-5 pt-6"
-              style={{ paddingBottom: hasFooter ? 8 : insets.bottom + 20 }}
+              style={{ paddingBottom: (hasFooter ? footerHeight : insets.bottom) + 20 }}
             >
               <View
                 ref={headingRef}
