@@ -6,6 +6,11 @@ import type { DailyCredit, EarnedCoin, Instant, Run } from './run';
 
 const DAWN_WALK_STEPS = 1_000;
 
+/** Counts both the first and the last day, as the Journey complete sheet does. */
+function countCalendarDays(days: DailyCredit[], startsAt: Instant, endsAt: Instant): number {
+  return countDaysBetween(getDayAt(days, startsAt).date, getDayAt(days, endsAt).date) + 1;
+}
+
 function isConditionMet(condition: CoinCondition, run: Run, days: DailyCredit[]): boolean {
   switch (condition.conditionType) {
     case 'complete':
@@ -15,10 +20,7 @@ function isConditionMet(condition: CoinCondition, run: Run, days: DailyCredit[])
     case 'withinDays':
       return (
         run.completedAt !== null &&
-        countDaysBetween(
-          getDayAt(days, run.startedAt).date,
-          getDayAt(days, run.completedAt).date,
-        ) <= condition.conditionValue
+        countCalendarDays(days, run.startedAt, run.completedAt) <= condition.conditionValue
       );
     case 'dawnWalks':
       return (

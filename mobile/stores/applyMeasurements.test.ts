@@ -58,8 +58,8 @@ describe('coins', () => {
   });
 
   test.each([
-    ['2026-06-18T23:30', true],
-    ['2026-06-19T00:30', false],
+    ['2026-06-17T23:30', true],
+    ['2026-06-18T00:30', false],
   ])('withinDays 3, finished at %s and opened a week later: %s', async (time, isAwarded) => {
     const { device, addWalk, refreshAt } = await startQuest();
     addWalk(time, { distanceM: 12_000 });
