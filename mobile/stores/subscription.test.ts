@@ -128,6 +128,19 @@ describe('an unreachable store', () => {
     expect(device.getRun(runId).progressM).toBe(700);
   });
 
+  test('has its answer applied when it arrives after the timeout', async () => {
+    jest.useFakeTimers();
+    const device = await launchDevice();
+    const { billing } = device.services;
+    const { getEntitlement } = billing;
+    billing.getEntitlement = () =>
+      new Promise((resolve) => setTimeout(() => resolve(getEntitlement()), 6_000));
+    void device.actions.purchaseSubscription();
+    await jest.advanceTimersByTimeAsync(6_000);
+
+    expect(device.getState().entitlement.voyager).toBe(true);
+  });
+
   test('makes a purchase and a restore unavailable', async () => {
     const device = await launchDevice();
     device.services.billing.setReachable(false);

@@ -6,9 +6,10 @@ import { changeSyncData, type AppData } from './appData';
 import type { AppActions } from './appState';
 import { getKnownRuns, putEditedRuns } from './runEntries';
 import type { StoreContext } from './storeContext';
+import { withTimeout } from './withTimeout';
 
-/** A store that does not answer must not hold up crediting. */
-const ENTITLEMENT_TIMEOUT_MS = 5_000;
+/** A store that does not answer must not block a refresh or a sync round. */
+export const STORE_TIMEOUT_MS = 5_000;
 
 export function enforceSlotLimit(data: AppData, now: Instant): AppData {
   const runs = getKnownRuns(data.unfinishedRuns);
@@ -43,14 +44,6 @@ function applyEntitlement(data: AppData, entitlement: Entitlement, now: Instant)
   );
 }
 
-/** Resolves null if `request` rejects or outlasts the timeout. */
-function awaitEntitlement(request: Promise<Entitlement>): Promise<Entitlement | null> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(null), ENTITLEMENT_TIMEOUT_MS);
-    request.then(resolve, () => resolve(null)).finally(() => clearTimeout(timer));
-  });
-}
-
 export type Subscription = Pick<AppActions, 'purchaseSubscription' | 'restorePurchases'> & {
   /** Asks the store for the entitlement, or ages the cached one if the store is unreachable. */
   checkEntitlement(): Promise<void>;
@@ -69,19 +62,20 @@ export function createSubscription(context: StoreContext, onChange: () => void):
     }
   }
 
-  async function checkEntitlement(): Promise<void> {
-    const requestNumber = ++requestCount;
-    const answer = await awaitEntitlement(billing.getEntitlement());
-    if (answer) {
-      applyAnswer(answer, requestNumber);
-      return;
-    }
+  function expireCachedEntitlement(): void {
     context.updateData((data) => {
       const entitlement = getOfflineEntitlement(data.entitlement, getNow());
       return entitlement === data.entitlement
         ? data
         : applyEntitlement(data, entitlement, getNow());
     });
+  }
+
+  async function checkEntitlement(): Promise<void> {
+    const requestNumber = ++requestCount;
+    // An answer that arrives after the timeout is still applied.
+    const request = billing.getEntitlement().then((answer) => applyAnswer(answer, requestNumber));
+    await withTimeout(request, STORE_TIMEOUT_MS).catch(expireCachedEntitlement);
   }
 
   return {

@@ -180,6 +180,18 @@ describe('failures', () => {
     expect(device.getState()).toMatchObject({ syncEnabled: true, syncStatus: 'waiting' });
   });
 
+  test('a store that never returns a proof does not block a background refresh', async () => {
+    const { device, account } = await setUp();
+    account.isEntitled = false;
+    device.services.billing.getPurchaseProof = () => new Promise(() => {});
+    const onRefreshed = jest.fn();
+    void device.actions.refresh('background').then(onRefreshed);
+    await jest.advanceTimersByTimeAsync(5_000);
+
+    expect(onRefreshed).toHaveBeenCalled();
+    expect(device.getState()).toMatchObject({ syncEnabled: true, syncStatus: 'waiting' });
+  });
+
   test('a refused push is reported and not retried by itself', async () => {
     const { device, server } = await setUp();
     server.refuseRoute('PUT /sync', 422, 'account_full');

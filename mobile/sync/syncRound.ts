@@ -3,7 +3,8 @@ import { mergeRecords } from '@/stores/mergeRecords';
 import { removeSharedRecords } from '@/stores/removeRecords';
 import { findRunRoute } from '@/stores/runEntries';
 import type { StoreContext } from '@/stores/storeContext';
-import { enforceSlotLimit } from '@/stores/subscription';
+import { enforceSlotLimit, STORE_TIMEOUT_MS } from '@/stores/subscription';
+import { withTimeout } from '@/stores/withTimeout';
 
 import { ApiError, hasErrorCode } from './apiError';
 import type { SyncApi } from './syncApi';
@@ -131,7 +132,8 @@ async function resolveRefusals(round: Round, exchange: typeof exchangeRecords): 
         updateData(round, (data) => restartAt(reset(data), position));
       } else if (hasErrorCode(error, 'subscription_required') && !hasSubmittedProof) {
         hasSubmittedProof = true;
-        const proof = await round.context.services.billing.getPurchaseProof();
+        const { billing } = round.context.services;
+        const proof = await withTimeout(billing.getPurchaseProof(), STORE_TIMEOUT_MS);
         if (proof === null) {
           throw error;
         }
