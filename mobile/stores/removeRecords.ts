@@ -29,11 +29,13 @@ export function removeSharedRecords(data: AppData): AppData {
 
 /** Removes all progress and health data. With sync on, queues the deletion of the cloud records. */
 export function removeAllProgress(data: AppData): AppData {
-  const { isEnabled, hasPendingDeletion, position } = data.sync;
+  const { isEnabled, hasPendingDeletion, position, stopReason } = data.sync;
   return {
     ...changeSyncData(data, {
       hasPendingDeletion: hasPendingDeletion || isEnabled,
       position: position && { ...position, revision: 0 },
+      // A new subscription would switch sync on by itself and pull the deleted records.
+      stopReason: stopReason === 'notVoyager' ? null : stopReason,
     }),
     unfinishedRuns: [],
     finishedRuns: [],

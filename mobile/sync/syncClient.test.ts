@@ -71,6 +71,19 @@ describe('the switch', () => {
     await flushPromises();
     expect(device.getState()).toMatchObject({ syncEnabled: true, syncStatus: 'upToDate' });
   });
+
+  test('stays off with a new subscription if progress was deleted during the lapse', async () => {
+    const { device } = await setUp();
+    device.startRun();
+    await flushPromises();
+    device.services.billing.expireSubscription();
+    await device.refresh();
+    await device.actions.deleteAllProgress();
+    await device.actions.purchaseSubscription();
+    await flushPromises();
+
+    expect(device.getState()).toMatchObject({ runs: [], syncStatus: 'off' });
+  });
 });
 
 describe('failures', () => {
