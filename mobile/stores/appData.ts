@@ -24,6 +24,11 @@ export type SyncData = {
   position: SyncPosition | null;
   hasPendingDeletion: boolean;
   hasCloudAccount: boolean;
+  /**
+   * The accounts that a restored backup file named and this device has yet to sync with. A new
+   * Android phone has a new device token, which does not sign in to them.
+   */
+  restoredEpochs: string[];
   linkedEmail: string | null;
   lastSyncedAt: Instant | null;
 };
@@ -64,6 +69,7 @@ export const INITIAL_SYNC_DATA: SyncData = {
   position: null,
   hasPendingDeletion: false,
   hasCloudAccount: false,
+  restoredEpochs: [],
   linkedEmail: null,
   lastSyncedAt: null,
 };

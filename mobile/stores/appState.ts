@@ -84,6 +84,14 @@ export type ResumeOutcome = 'resumed' | 'needsVoyager' | 'needsSlot';
 export type RestoreOutcome = 'restored' | 'nothingToRestore' | 'unavailable';
 export type LinkOutcome =
   'ok' | 'invalidEmail' | 'invalidCode' | 'rateLimited' | 'notVoyager' | 'unreachable';
+export type AccountDeletionOutcome =
+  | 'deleted'
+  /**
+   * This device's account is deleted, but not that of the phone whose backup it was restored
+   * from. Linking with that account's address and deleting again removes it.
+   */
+  | 'needsLink'
+  | 'unreachable';
 
 /** No action rejects: failures are outcomes or state. */
 export type AppActions = {
@@ -127,9 +135,10 @@ export type AppActions = {
   /** Runs a round now, also after `signInFailed`. */
   syncNow(): Promise<void>;
   requestLinkCode(email: string): Promise<LinkOutcome>;
+  /** Moves this device into the address's account. It leaves the sync switch as it is. */
   submitLinkCode(email: string, code: string): Promise<LinkOutcome>;
   /** Deletes the cloud records and the account, keeps local progress and switches sync off. */
-  deleteCloudAccount(): Promise<'deleted' | 'unreachable'>;
+  deleteCloudAccount(): Promise<AccountDeletionOutcome>;
 };
 
 export type AppStore = StoreApi<AppState> & { actions: AppActions; services: Services };

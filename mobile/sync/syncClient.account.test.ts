@@ -1,5 +1,7 @@
+import { createTestServices } from '@/test/createTestServices';
+import { DEFAULT_DEVICE_TOKEN } from '@/test/fakes/fakeSyncServer';
 import { launchSecondDevice, launchSyncedDevice, syncDevices } from '@/test/syncedDevices';
-import { disposeDevices, flushPromises } from '@/test/testDevice';
+import { disposeDevices, flushPromises, launchDevice } from '@/test/testDevice';
 
 jest.mock('@/content/journeys', () => jest.requireActual('@/test/testJourneys'));
 
@@ -112,6 +114,97 @@ describe('deleting the account', () => {
     await second.walk(100);
 
     expect(second.getState()).toMatchObject({ runs: [{}], syncStatus: 'accountDeleted' });
+    expect(server.getAccounts()).toEqual([]);
+  });
+});
+
+describe('deleting the account on a phone restored from a backup', () => {
+  /** The new phone has no subscription, and by default a new device token, as on Android. */
+  async function restoreBackup({ services }, deviceToken = OTHER_DEVICE_TOKEN) {
+    const { clock, syncServer, backupFile } = services;
+    const newServices = createTestServices({ clock, syncServer, deviceToken });
+    newServices.backupFile.restoreState(backupFile.exportState());
+    return launchDevice(newServices);
+  }
+
+  async function startSyncing(device) {
+    await device.actions.purchaseSubscription();
+    device.actions.setSyncEnabled(true);
+    await flushPromises();
+  }
+
+  test('reports that the earlier account remains', async () => {
+    const { device } = await setUp();
+    const newPhone = await restoreBackup(device);
+
+    expect(await newPhone.actions.deleteCloudAccount()).toBe('needsLink');
+    expect((await newPhone.relaunch()).getState().hasCloudAccount).toBe(true);
+  });
+
+  test('deletes the account that it has synced with since, and reports the earlier one', async () => {
+    const { device, server } = await setUp();
+    const earlierAccounts = server.getAccounts();
+    const newPhone = await restoreBackup(device);
+    await startSyncing(newPhone);
+
+    expect(await newPhone.actions.deleteCloudAccount()).toBe('needsLink');
+    expect(server.getAccounts()).toEqual(earlierAccounts);
+  });
+
+  test('remembers the earlier account through a second restore', async () => {
+    const { device } = await setUp();
+    const secondPhone = await restoreBackup(device);
+    await secondPhone.actions.deleteCloudAccount();
+    const thirdPhone = await restoreBackup(secondPhone, 'c'.repeat(64));
+
+    expect(await thirdPhone.actions.deleteCloudAccount()).toBe('needsLink');
+  });
+
+  test('deletes the earlier account once linked, without a subscription', async () => {
+    const { device, server } = await setUp();
+    await linkDevice(device);
+    const newPhone = await restoreBackup(device);
+    await newPhone.actions.deleteCloudAccount();
+    await linkDevice(newPhone);
+
+    expect(await newPhone.actions.deleteCloudAccount()).toBe('deleted');
+    expect(server.getAccounts()).toEqual([]);
+    expect(newPhone.getState().hasCloudAccount).toBe(false);
+  });
+
+  test('does not switch sync on by linking', async () => {
+    const { device } = await setUp();
+    await linkDevice(device);
+    const newPhone = await restoreBackup(device);
+    await newPhone.actions.purchaseSubscription();
+
+    expect(await linkDevice(newPhone)).toBe('ok');
+    expect(newPhone.getState().syncEnabled).toBe(false);
+  });
+
+  test('needs no link when the device token came along, as on iOS', async () => {
+    const { device, server } = await setUp();
+    const newPhone = await restoreBackup(device, DEFAULT_DEVICE_TOKEN);
+
+    expect(await newPhone.actions.deleteCloudAccount()).toBe('deleted');
+    expect(server.getAccounts()).toEqual([]);
+  });
+
+  test('needs no link after syncing with the earlier account, even if its epoch changes', async () => {
+    const { device, server } = await setUp();
+    const newPhone = await restoreBackup(device, DEFAULT_DEVICE_TOKEN);
+    await startSyncing(newPhone);
+    server.restoreDatabase();
+
+    expect(await newPhone.actions.deleteCloudAccount()).toBe('deleted');
+  });
+
+  test('needs no link when the old phone has deleted the earlier account', async () => {
+    const { device, server } = await setUp();
+    const newPhone = await restoreBackup(device);
+    await device.actions.deleteCloudAccount();
+
+    expect(await newPhone.actions.deleteCloudAccount()).toBe('deleted');
     expect(server.getAccounts()).toEqual([]);
   });
 });

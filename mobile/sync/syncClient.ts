@@ -6,6 +6,7 @@ import type { StoreContext } from '@/stores/storeContext';
 
 import { ApiError, hasErrorCode } from './apiError';
 import { getLinkFailure, parseCode, parseEmail } from './linkInput';
+import { findUnlinkedEpochs } from './restoredAccounts';
 import { createRevisionWatcher } from './revisionWatcher';
 import { createSyncApi } from './syncApi';
 import { markAllUnsent } from './syncQueue';
@@ -54,6 +55,11 @@ export function createSyncClient(context: StoreContext, refresh: () => Promise<v
     return !isDisposed && (isEnabled || hasPendingDeletion) && stopReason !== 'signInFailed';
   }
 
+  /** Deleting an account needs no subscription, so neither does linking in order to reach it. */
+  function canLink(): boolean {
+    return context.getData().entitlement.voyager || getSyncData().hasCloudAccount;
+  }
+
   /** Keeps rounds, linking and account deletion from overlapping. */
   function runExclusively<Result>(operation: (round: Round) => Promise<Result>): Promise<Result> {
     const startOperation = (): Promise<Result> =>
@@ -79,10 +85,16 @@ export function createSyncClient(context: StoreContext, refresh: () => Promise<v
   }
 
   /** Keeps local progress, which goes to a new account if sync is switched on again. */
-  function forgetAccount(stopReason: SyncData['stopReason']): void {
+  function forgetAccount(stopReason: SyncData['stopReason'], restoredEpochs: string[]): void {
     api.forgetSession();
+    const hasCloudAccount = restoredEpochs.length > 0;
     context.updateData((data) =>
-      changeSyncData(markAllUnsent(data), { ...INITIAL_SYNC_DATA, stopReason }),
+      changeSyncData(markAllUnsent(data), {
+        ...INITIAL_SYNC_DATA,
+        stopReason,
+        restoredEpochs,
+        hasCloudAccount,
+      }),
     );
   }
 
@@ -92,7 +104,11 @@ export function createSyncClient(context: StoreContext, refresh: () => Promise<v
     } else if (hasErrorCode(error, 'subscription_required', 'purchase_refused')) {
       setSyncData({ isEnabled: false, stopReason: 'notVoyager' });
     } else if (hasErrorCode(error, 'account_deleted')) {
-      forgetAccount('accountDeleted');
+      const { position, restoredEpochs } = getSyncData();
+      forgetAccount(
+        'accountDeleted',
+        restoredEpochs.filter((epoch) => epoch !== position?.epoch),
+      );
     } else if (hasErrorCode(error, 'invalid_request', 'body_too_large', 'account_full')) {
       context.setTransientState({ syncActivity: 'refused' });
     } else {
@@ -138,9 +154,10 @@ export function createSyncClient(context: StoreContext, refresh: () => Promise<v
     void refreshAndExchange();
   }
 
-  function switchSync(isEnabled: boolean): void {
-    context.setTransientState({ syncActivity: 'syncing' });
-    setSyncData({ isEnabled, stopReason: null });
+  function clearSignInFailure(): void {
+    if (getSyncData().stopReason === 'signInFailed') {
+      setSyncData({ stopReason: null });
+    }
   }
 
   return {
@@ -158,21 +175,20 @@ export function createSyncClient(context: StoreContext, refresh: () => Promise<v
         return;
       }
       cancelRound();
-      switchSync(isEnabled);
+      context.setTransientState({ syncActivity: 'syncing' });
+      setSyncData({ isEnabled, stopReason: null });
       updateConnection();
       requestRound();
     },
 
     async syncNow() {
-      if (getSyncData().stopReason === 'signInFailed') {
-        setSyncData({ stopReason: null });
-      }
+      clearSignInFailure();
       await refreshAndExchange();
     },
 
     async requestLinkCode(emailInput) {
       const email = parseEmail(emailInput);
-      if (!context.getData().entitlement.voyager) {
+      if (!canLink()) {
         return 'notVoyager';
       }
       if (email === null) {
@@ -185,7 +201,7 @@ export function createSyncClient(context: StoreContext, refresh: () => Promise<v
     async submitLinkCode(emailInput, codeInput) {
       const email = parseEmail(emailInput);
       const code = parseCode(codeInput);
-      if (!context.getData().entitlement.voyager) {
+      if (!canLink()) {
         return 'notVoyager';
       }
       if (email === null || code === null) {
@@ -201,23 +217,25 @@ export function createSyncClient(context: StoreContext, refresh: () => Promise<v
         return getLinkFailure(error);
       }
       setSyncData({ linkedEmail: email });
-      switchSync(true);
+      clearSignInFailure();
       requestRound();
       return 'ok';
     },
 
     deleteCloudAccount() {
       return runExclusively(async () => {
+        let unlinkedEpochs: string[];
         try {
+          unlinkedEpochs = await findUnlinkedEpochs(api, getSyncData().restoredEpochs);
           await api.deleteAccount();
         } catch {
           return 'unreachable';
         }
-        forgetAccount(null);
+        forgetAccount(null, unlinkedEpochs);
         retryTimer.reset();
         watcher.disconnect();
         await context.saveData();
-        return 'deleted';
+        return unlinkedEpochs.length > 0 ? 'needsLink' : 'deleted';
       });
     },
 

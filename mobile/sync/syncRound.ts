@@ -61,8 +61,11 @@ async function pullRecords(round: Round): Promise<SyncPosition> {
   const { context, api } = round;
   const page = await api.pullRecords(context.getData().sync.position);
   const position = { epoch: page.epoch, generation: page.generation, revision: page.revision };
+  const restoredEpochs = context
+    .getData()
+    .sync.restoredEpochs.filter((epoch) => epoch !== page.epoch);
   updateData(round, (data) =>
-    mergeRecords(changeSyncData(data, { position }), {
+    mergeRecords(changeSyncData(data, { position, restoredEpochs }), {
       runs: page.runs.map((run) => ({ run, syncMark: 'synced' })),
       coins: page.coins.map((coin) => ({ coin, syncMark: 'synced' })),
       settings: page.settings,

@@ -8,6 +8,7 @@ import {
   coinEntrySchema,
   FORMAT_VERSION,
   positionSchema,
+  restoredEpochsSchema,
   runSchema,
   settingsSchema,
   syncMarkSchema,
@@ -28,6 +29,7 @@ const backupSchema = v.pipe(
       isEnabled: v.boolean(),
       hasPendingDeletion: v.boolean(),
       position: v.nullable(positionSchema),
+      restoredEpochs: restoredEpochsSchema,
     }),
   }),
 );
@@ -39,12 +41,13 @@ const serializeCoins = memoizeByIdentity((entries: AppData['coins']) => JSON.str
 
 /** Returns the file in fragments, so that years of finished runs are serialized only once. */
 export function serializeBackup(data: AppData): string[] {
-  const { isEnabled, hasPendingDeletion, position } = data.sync;
+  const { isEnabled, hasPendingDeletion, position, restoredEpochs } = data.sync;
   // A restored device pulls from the beginning, so the revision is left out.
   const sync = {
     isEnabled,
     hasPendingDeletion,
     position: position && { ...position, revision: 0 },
+    restoredEpochs,
   };
   return [
     `{"formatVersion":${FORMAT_VERSION},"finishedRuns":`,
@@ -65,6 +68,10 @@ export function importBackup(data: AppData, contents: string | null): AppData {
   const { finishedRuns, unfinishedRuns, coins, settings, sync } = result.output;
   const runs = [...finishedRuns, ...unfinishedRuns];
   const isRecovery = data.recoveryNotice !== null;
+  const restoredEpochs =
+    sync.position && !isRecovery
+      ? [...new Set([...sync.restoredEpochs, sync.position.epoch])]
+      : sync.restoredEpochs;
   const merged = mergeRecords(data, { runs, coins, settings, areSettingsSynced: false });
   return {
     ...changeSyncData(merged, {
@@ -73,7 +80,9 @@ export function importBackup(data: AppData, contents: string | null): AppData {
       isEnabled: data.sync.isEnabled || (isRecovery && sync.isEnabled),
       hasPendingDeletion: isRecovery && sync.hasPendingDeletion,
       position: data.sync.position ?? sync.position,
-      hasCloudAccount: data.sync.hasCloudAccount || sync.position !== null,
+      hasCloudAccount:
+        data.sync.hasCloudAccount || sync.position !== null || restoredEpochs.length > 0,
+      restoredEpochs,
     }),
     hasImportedBackup: true,
     recoveryNotice: isRecovery ? 'restored' : null,

@@ -49,6 +49,8 @@ export const positionSchema = v.object({
   revision: v.number(),
 });
 
+export const restoredEpochsSchema = v.optional(v.array(v.string()), []);
+
 const runEntrySchema = v.object({
   run: runSchema,
   baseline: v.nullable(
@@ -83,7 +85,7 @@ const celebrationSchema = v.variant('kind', [
   v.object({ ...celebrationEntries, kind: v.literal('secret'), coinId: v.string() }),
 ]);
 
-export const appDataSchema: v.GenericSchema<AppData> = v.object({
+export const appDataSchema: v.GenericSchema<unknown, AppData> = v.object({
   unfinishedRuns: v.array(runEntrySchema),
   finishedRuns: v.array(runEntrySchema),
   coins: v.array(coinEntrySchema),
@@ -104,6 +106,7 @@ export const appDataSchema: v.GenericSchema<AppData> = v.object({
     position: v.nullable(positionSchema),
     hasPendingDeletion: v.boolean(),
     hasCloudAccount: v.boolean(),
+    restoredEpochs: restoredEpochsSchema,
     linkedEmail: v.nullable(v.string()),
     lastSyncedAt: nullableInstant,
   }),

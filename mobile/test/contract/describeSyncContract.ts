@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
+import { findUnlinkedEpochs } from '@/sync/restoredAccounts';
 import { createSyncApi } from '@/sync/syncApi';
 import type { SyncPosition, SyncServices } from '@/sync/syncServices';
 
@@ -207,6 +208,15 @@ export function describeSyncContract(server: ContractServer): void {
         status: 410,
         code: 'account_deleted',
       });
+    });
+
+    test('a device without a subscription can tell whether another account was deleted', async () => {
+      const { deleteAccount, position } = await createSubscriber();
+      const device = createDevice();
+      expect(await findUnlinkedEpochs(device, [position.epoch])).toEqual([position.epoch]);
+
+      await deleteAccount();
+      expect(await findUnlinkedEpochs(device, [position.epoch])).toEqual([]);
     });
   });
 
