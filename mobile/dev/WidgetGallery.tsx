@@ -1,4 +1,3 @@
-
 import { type ColorScheme, FONTS } from '@/constants/theme';
 import { type Language, LANGUAGES } from '@/domain/journey';
 import { LANGUAGE_NAMES } from '@/i18n';

@@ -40,7 +40,7 @@ const TEXT_ANCHORS = { left: ['start', 0], center: ['middle', 0.5], right: ['end
 const PREVIEW_RUNS = [
   createSampleRun('camino-sarria', 0.79, 0),
   createSampleRun('last-lantern', 0.44, 0),
-  createSampleRun('camino-sarria', 0.28, 0),
+  createSampleRun('montserrat', 0.28, 0),
 ];
 
 function renderPng(svg: string): Buffer {

@@ -29,6 +29,8 @@ export type JourneySnapshot = {
   stageName: string;
   /** The distance to that milestone. */
   remainingText: string;
+  /** `remainingText` without words, for a narrow widget. Empty once the run is complete. */
+  distanceText: string;
   /** Null unless the run is active and a sight comes before the milestone. */
   sightText: string | null;
   /** Null while the run is active. */
@@ -65,9 +67,10 @@ function buildJourneySnapshot(run: Run, language: Language, units: Units): Journ
   const title = route.journey.title[language];
   const percentText = formatPercent(progress.percent);
   const stageName = progress.stage.name[language];
+  const distance = formatRemainingDistance(progress.stageRemainingM);
   const remainingText = progress.isComplete
     ? t('widget.arrived')
-    : t('widget.remaining', { distance: formatRemainingDistance(progress.stageRemainingM) });
+    : t('widget.remaining', { distance });
   const statusText =
     run.state === 'active' ? null : t(run.state === 'paused' ? 'widget.paused' : 'widget.finished');
   const sightText =
@@ -89,6 +92,7 @@ function buildJourneySnapshot(run: Run, language: Language, units: Units): Journ
     stageText: t('widget.stage', { number }),
     stageName,
     remainingText,
+    distanceText: progress.isComplete ? '' : distance,
     sightText,
     statusText,
     stageFractions: route.stages.map(({ startM, lengthM }) =>

@@ -1,4 +1,3 @@
-
 import { journeyImages } from '@/assets/journeys';
 import type { ColorScheme } from '@/constants/theme';
 import type { Point, Rect, Size } from '@/domain/journey';

@@ -1,4 +1,4 @@
-import { getRunRoute, JOURNEYS } from '@/content/catalog';
+import { getRunRoute } from '@/content/catalog';
 import type { Instant, Run } from '@/domain/run';
 import { createInitialData } from '@/stores/appData';
 import type { AppState } from '@/stores/appState';
@@ -40,16 +40,16 @@ export type WidgetState = { label: string; changes: Partial<AppState>; isStale?:
 export function createWidgetStates(now: Instant): WidgetState[] {
   const camino = createSampleRun('camino-sarria', 0.79, now);
   const lantern = createSampleRun('last-lantern', 0.44, now);
-  const third = createSampleRun(JOURNEYS[JOURNEYS.length - 1].id, 0.28, now);
+  const montserrat = createSampleRun('montserrat', 0.28, now);
   const finished: Run = { ...createSampleRun('last-lantern', 1, now), state: 'completed' };
-  const paused: Run = { ...third, state: 'paused', pauseReason: 'user' };
+  const paused: Run = { ...montserrat, state: 'paused', pauseReason: 'user' };
   const celebrations: AppState['celebrations'] = [
     { id: 'sample', kind: 'journey', runId: finished.id, coinIds: [] },
   ];
   const states: WidgetState[] = [
     { label: 'One journey', changes: { runs: [camino] } },
     { label: 'Two journeys', changes: { runs: [lantern, camino] } },
-    { label: 'Three journeys', changes: { runs: [third, lantern, camino] } },
+    { label: 'Three journeys', changes: { runs: [montserrat, lantern, camino] } },
     { label: 'Just started', changes: { runs: [createSampleRun('last-lantern', 0, now)] } },
     { label: 'Paused', changes: { runs: [paused] } },
     { label: 'Finished', changes: { runs: [finished], celebrations } },

@@ -31,13 +31,11 @@ jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1 },
   registerTaskAsync: jest.fn(async () => undefined),
 }));
-jest.mock('expo-asset', () => ({
-  Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///tile.webp' }) }) },
-}));
 jest.mock('expo-file-system/legacy', () => jest.requireActual('./fakeFileSystem'));
 jest.mock('expo-file-system', () => ({
   Paths: {
     join: jest.requireActual('expo-file-system').Paths.join,
+    document: { uri: 'file:///documents/' },
     appleSharedContainers: { 'group.app.senda.walk': { uri: 'file:///group/' } },
   },
 }));

@@ -21,6 +21,6 @@ export function renderAndroidWidget(
   const layout = buildWidgetLayout(snapshot, size, now >= snapshot.staleAt);
   const light = <JourneyWidget layout={layout} scheme="light" />;
   // A poster looks the same in both schemes, and one tree decodes each tile only once.
-  const isThemed = layout.texts.some(({ color }) => color.light !== color.dark);
+  const isThemed = layout.background.light !== layout.background.dark;
   return isThemed ? { light, dark: <JourneyWidget layout={layout} scheme="dark" /> } : light;
 }

@@ -6,7 +6,7 @@ import path from 'node:path';
 import { create, type Font } from 'fontkit';
 
 import { COLORS, FONTS } from '@/constants/theme';
-import { JOURNEYS } from '@/content/catalog';
+import { getRunRoute, JOURNEYS } from '@/content/catalog';
 import {
   createSampleRun,
   createSampleState,
@@ -28,7 +28,6 @@ const RESIZED_SIZES = [
   { width: 410, height: 210 },
   { width: 620, height: 520 },
 ];
-const FRACTIONS = Array.from({ length: 41 }, (_, index) => index / 40);
 
 const fonts = Object.fromEntries(
   Object.values(FONTS).map((name) => [
@@ -75,7 +74,10 @@ function isOnScrim({ frame }: TextLayer, { fills }: WidgetLayout) {
 }
 
 describe.each(JOURNEYS)('$id', ({ id }) => {
-  const runs = FRACTIONS.map((fraction) => createSampleRun(id, fraction, 0));
+  const startedRun = { ...createSampleRun(id, 0, 0), extended: true };
+  const runs = getRunRoute(startedRun)
+    .stages.flatMap(({ startM, endM }) => [startM, (startM + endM) / 2, endM - 1])
+    .map((progressM) => ({ ...startedRun, progressM }));
   const layouts = runs.flatMap((run) =>
     buildLayouts({ runs: [run] }, [...SIZES, ...RESIZED_SIZES]),
   );
@@ -144,8 +146,11 @@ test.each([
   ['system', COLORS.light.surface, COLORS.dark.surface],
   ['dark', COLORS.dark.surface, COLORS.dark.surface],
   ['light', COLORS.light.surface, COLORS.light.surface],
-] as const)('the %s appearance sets the background', (appearance, light, dark) => {
-  const [layout] = buildLayouts({ settings: { ...createSampleState({}).settings, appearance } });
+] as const)('the %s appearance sets the large widget’s background', (appearance, light, dark) => {
+  const settings = { ...createSampleState({}).settings, appearance };
+  const runs = [createSampleRun('last-lantern', 0, 0)];
+
+  const [layout] = buildLayouts({ runs, settings }, [REFERENCE_SIZES.large]);
 
   expect(layout.background).toEqual({ light, dark });
 });

@@ -13,11 +13,10 @@ export function createPalette(appearance: Appearance): Palette {
   });
 }
 
-const getDarkColor = createPalette('dark');
-
 /** Illustrations look the same in both schemes, and so does what is drawn over them. */
 export const OVER_ART = {
   text: { light: ART_COLORS.text, dark: ART_COLORS.text },
-  caution: getDarkColor('caution'),
-  scrim: getDarkColor('background'),
+  // Paler than the theme's caution colour, which the scrim would not keep above 4.5:1.
+  caution: { light: '#FFF0C2', dark: '#FFF0C2' },
+  scrim: createPalette('dark')('background'),
 };

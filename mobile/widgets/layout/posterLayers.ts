@@ -12,8 +12,11 @@ import { type Layers, mergeLayers, type TextLayer } from './widgetLayout';
 
 const MARGIN = 14;
 const CAPTION_HEIGHT = 52;
-/** In a shorter widget the badge would cover the avatar. */
-const MIN_HEIGHT_FOR_SIGHT = 148;
+const NARROW_MARGIN = 9;
+/** Only Android's widgets can be narrower or shorter than these. */
+const MIN_REGULAR_WIDTH = 148;
+/** In a shorter widget a badge would cover the avatar. */
+const MIN_HEIGHT_FOR_BADGE = 148;
 const DETAIL_STYLE: TextStyle = { font: 'semibold', fontSize: 12, color: OVER_ART.text };
 const TITLE_STYLE: TextStyle = { font: 'title', fontSize: 17, color: OVER_ART.text };
 const PERCENT_STYLE: TextStyle = { font: 'title', fontSize: 21, color: OVER_ART.text };
@@ -33,11 +36,13 @@ type Poster = {
 /** `top` is measured from the top of the caption. */
 function getCaptionLine(size: Size, top: number, height: number): Rect {
   const y = size.height - CAPTION_HEIGHT + top;
-  return { x: MARGIN, y, width: size.width - 2 * MARGIN, height };
+  const margin = size.width < MIN_REGULAR_WIDTH ? NARROW_MARGIN : MARGIN;
+  return { x: margin, y, width: size.width - 2 * margin, height };
 }
 
 function createBannerText(text: string, size: Size): TextLayer {
-  return createTextLayer(text, getCaptionLine(size, 2, 40), { ...BANNER_STYLE, maxLines: 2 });
+  const wrapping = size.width < MIN_REGULAR_WIDTH ? { maxLines: 3, fontSize: 11 } : { maxLines: 2 };
+  return createTextLayer(text, getCaptionLine(size, 0, 44), { ...BANNER_STYLE, ...wrapping });
 }
 
 function createPoster(size: Size, poster: Poster): Layers {
@@ -75,20 +80,24 @@ export function createEmptyPoster(empty: EmptySnapshot, size: Size, notices: Not
 export function createSmallPoster(journey: JourneySnapshot, size: Size, notices: Notices): Layers {
   const { accessBanner, staleText } = notices;
   const nameStyle: TextStyle = { ...TITLE_STYLE, fontSize: 15 };
+  const hasRoomForBadge = size.height >= MIN_HEIGHT_FOR_BADGE;
+  const badgeText = accessBanner ? journey.percentText : (journey.statusText ?? staleText);
+  const heading = hasRoomForBadge ? journey.stageName : (badgeText ?? journey.stageName);
+  const detail = size.width < MIN_REGULAR_WIDTH ? journey.distanceText : journey.remainingText;
   const caption = accessBanner
     ? [createBannerText(accessBanner.text, size)]
     : [
-        createTextLayer(journey.stageName, getCaptionLine(size, 0, 20), nameStyle),
+        createTextLayer(heading, getCaptionLine(size, 0, 20), nameStyle),
         ...createTextRow(
           getCaptionLine(size, 20, 22),
-          [journey.remainingText, DETAIL_STYLE],
+          [detail, DETAIL_STYLE],
           [journey.percentText, { ...PERCENT_STYLE, fontSize: 17 }],
         ),
       ];
   return createPoster(size, {
     scene: journey.scene,
     caption,
-    badgeText: accessBanner ? journey.percentText : (journey.statusText ?? staleText),
+    badgeText: hasRoomForBadge ? badgeText : null,
     link: (accessBanner ?? journey).link,
     labelParts: [accessBanner?.text ?? staleText, journey.accessibilityLabel],
   });
@@ -96,7 +105,7 @@ export function createSmallPoster(journey: JourneySnapshot, size: Size, notices:
 
 export function createMediumPoster(journey: JourneySnapshot, size: Size, notices: Notices): Layers {
   const { accessBanner, staleText } = notices;
-  const hasRoomForSight = size.height >= MIN_HEIGHT_FOR_SIGHT;
+  const hasRoomForSight = size.height >= MIN_HEIGHT_FOR_BADGE;
   const detailLine = getCaptionLine(size, 24, 17);
   const details = [journey.stageText, journey.stageName, journey.remainingText].join(' · ');
   return createPoster(size, {

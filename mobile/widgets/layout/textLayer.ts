@@ -6,7 +6,7 @@ import type { TextLayer, ThemedColor } from './widgetLayout';
 const MIN_FONT_SIZE = 10;
 /** Wrapping leaves the end of a line unused. */
 const WRAPPED_LINE_FILL = 0.82;
-const SERIF_WIDTH_FACTOR = 1.07;
+const SERIF_WIDTH_FACTOR = 1.13;
 
 export type TextStyle = {
   font: keyof typeof FONTS;

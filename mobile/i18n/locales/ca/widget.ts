@@ -11,7 +11,7 @@ export const widget: typeof english = {
   updated: 'Actualitzat: {{date}}',
   allowAccess: 'Dona accés als passos per continuar caminant',
   emptyTitle: 'Encara cap viatge',
-  emptyAction: 'Toca i tria un camí',
+  emptyAction: 'Tria un camí',
   notice: {
     channel: 'Etapa completada',
     stageTitle: 'Etapa {{number}} completada',

@@ -9,7 +9,7 @@ export const widget = {
   updated: 'Updated {{date}}',
   allowAccess: 'Allow step access to keep walking',
   emptyTitle: 'No journey yet',
-  emptyAction: 'Tap to choose a path',
+  emptyAction: 'Choose a path',
   notice: {
     channel: 'Stage complete',
     stageTitle: 'Stage {{number}} complete',

@@ -11,7 +11,7 @@ export const widget: typeof english = {
   updated: 'Actualizado: {{date}}',
   allowAccess: 'Da acceso a tus pasos para seguir caminando',
   emptyTitle: 'Aún no hay viaje',
-  emptyAction: 'Toca y elige un camino',
+  emptyAction: 'Elige un camino',
   notice: {
     channel: 'Etapa completada',
     stageTitle: 'Etapa {{number}} completada',
