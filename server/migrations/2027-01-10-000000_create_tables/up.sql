@@ -19,7 +19,8 @@ CREATE TABLE devices (
 
 CREATE INDEX devices_by_account ON devices (account_id);
 
--- `body` is the JSON form of `sync::records::Record`.
+-- `body` is the JSON form of `sync::records::Record`. `revision` has no index: an account has few
+-- records and they are adjacent, whereas an index would add a page to every push.
 CREATE TABLE records (
     account_id BIGINT NOT NULL REFERENCES accounts (id) ON DELETE CASCADE,
     record_key TEXT NOT NULL,
@@ -27,8 +28,6 @@ CREATE TABLE records (
     body TEXT NOT NULL,
     PRIMARY KEY (account_id, record_key)
 ) WITHOUT ROWID;
-
-CREATE UNIQUE INDEX records_by_revision ON records (account_id, revision);
 
 CREATE TABLE sign_in_codes (
     email TEXT PRIMARY KEY NOT NULL,

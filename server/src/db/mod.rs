@@ -36,6 +36,7 @@ const WRITE_PRAGMAS: &str = "
 const READ_PRAGMAS: &str = "
     PRAGMA busy_timeout = 5000;
     PRAGMA query_only = ON;
+    PRAGMA cache_size = -512; -- KiB; every commit empties a reader's cache
 ";
 
 pub struct Database {

@@ -56,7 +56,7 @@ impl PullQuery {
     }
 }
 
-#[derive(Debug, Default, Serialize, ToSchema)]
+#[derive(Debug, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct PullResponse {
     pub epoch: String,
@@ -69,6 +69,20 @@ pub struct PullResponse {
     /// Null unless the settings changed within this page.
     #[schema(required)]
     pub settings: Option<Settings>,
+}
+
+impl PullResponse {
+    fn create_empty(position: SyncPosition) -> Self {
+        Self {
+            epoch: position.epoch,
+            generation: position.generation,
+            revision: position.revision,
+            has_more: false,
+            runs: Vec::new(),
+            coins: Vec::new(),
+            settings: None,
+        }
+    }
 }
 
 /// At most 200 records in all.

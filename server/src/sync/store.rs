@@ -25,19 +25,16 @@ pub fn pull_records(
     device_id: &DeviceId,
     position: Option<&SyncPosition>,
 ) -> ApiResult<PullResponse> {
-    // The transaction makes the account and its records one snapshot.
+    // Most pulls find nothing new, which one statement shows without a transaction.
+    let account = authorize_pull(connection, device_id, position)?;
+    let since = position.map_or(0, |position| position.revision);
+    if account.revision.cast_unsigned() == since {
+        return Ok(PullResponse::create_empty(account.get_position()));
+    }
+    // The account is read again so that it and its records are one snapshot.
     connection.transaction(|connection| {
-        let epoch = position.map(|position| position.epoch.as_str());
-        let account = accounts::get_account_for_epoch(connection, device_id, epoch)?;
-        account.require_subscription()?;
-        if let Some(position) = position {
-            check_position(&account, position)?;
-        }
-        load_page(
-            connection,
-            account,
-            position.map_or(0, |position| position.revision),
-        )
+        let account = authorize_pull(connection, device_id, position)?;
+        load_page(connection, &account, since)
     })
 }
 
@@ -107,6 +104,20 @@ pub fn copy_records(
     merge_into_account(context, target, records)
 }
 
+fn authorize_pull(
+    connection: &mut SqliteConnection,
+    device_id: &DeviceId,
+    position: Option<&SyncPosition>,
+) -> ApiResult<Account> {
+    let epoch = position.map(|position| position.epoch.as_str());
+    let account = accounts::get_account_for_epoch(connection, device_id, epoch)?;
+    account.require_subscription()?;
+    if let Some(position) = position {
+        check_position(&account, position)?;
+    }
+    Ok(account)
+}
+
 /// Fails unless `position` is a point in the account's current generation.
 fn check_position(account: &Account, position: &SyncPosition) -> ApiResult<()> {
     let current = account.get_position();
@@ -123,24 +134,10 @@ fn check_position(account: &Account, position: &SyncPosition) -> ApiResult<()> {
 
 fn load_page(
     connection: &mut SqliteConnection,
-    account: Account,
+    account: &Account,
     since: u64,
 ) -> ApiResult<PullResponse> {
-    let SyncPosition {
-        epoch,
-        generation,
-        revision,
-    } = account.get_position();
-    let mut page = PullResponse {
-        epoch,
-        generation,
-        revision,
-        ..PullResponse::default()
-    };
-    if since == revision {
-        return Ok(page);
-    }
-
+    let mut page = PullResponse::create_empty(account.get_position());
     let rows = records::table
         .filter(records::account_id.eq(account.id))
         .filter(records::revision.gt(since.cast_signed()))
