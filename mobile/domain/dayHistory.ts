@@ -1,4 +1,4 @@
-/** Lookups in the list of daily credits, which is sorted by date and searched from its end. */
+/** Lookups in the list of daily credits, which is sorted by date. */
 import { shiftDate, toInstant, toLocalDate } from './localDate';
 import type { DailyCredit, Instant, LocalDate } from './run';
 
@@ -8,7 +8,17 @@ export type DayBounds = Pick<DailyCredit, 'date' | 'startsAt' | 'endsAt' | 'dawn
 
 /** Returns the index of the latest day on or before `date`, or -1. */
 function findIndexThrough(days: DayBounds[], date: LocalDate): number {
-  return days.findLastIndex((day) => day.date <= date);
+  let low = 0;
+  let high = days.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (days[middle].date <= date) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low - 1;
 }
 
 export function findDay<Day extends DayBounds>(days: Day[], date: LocalDate): Day | undefined {
@@ -74,7 +84,9 @@ export function getRangeBounds(days: DayBounds[], first: LocalDate, last: LocalD
   for (let date = first; date <= last; date = shiftDate(date, 1)) {
     const bounds = getDayBounds(knownDays, date);
     range.push(bounds);
-    knownDays = putDay(knownDays, bounds);
+    if (!findDay(knownDays, date)) {
+      knownDays = putDay(knownDays, bounds);
+    }
   }
   return range;
 }

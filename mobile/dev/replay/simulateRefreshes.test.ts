@@ -26,6 +26,16 @@ test('credits late samples to their local days', async () => {
   });
 });
 
+test('credits a sample that is ten days late at the next day’s first refresh', async () => {
+  const result = await simulateRefreshes([
+    createSample('steps', '2026-06-01T08:00Z', '2026-06-11T12:00Z', 1_000),
+    createSample('steps', '2026-06-10T08:00Z', '2026-06-10T09:00Z', 400),
+    createSample('steps', '2026-06-12T08:00Z', '2026-06-12T09:00Z', 400),
+  ]);
+
+  expect(result.progressM).toBe(1_350);
+});
+
 test('never finishes the run', async () => {
   const sample = createSample('distance', '2026-06-15T08:00Z', '2026-06-15T09:00Z', 5_000_000);
 

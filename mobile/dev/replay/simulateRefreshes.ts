@@ -1,4 +1,5 @@
 import { JOURNEYS } from '@/content/catalog';
+import { getDayAt } from '@/domain/dayHistory';
 import { getBaseRoute, type Route } from '@/domain/route';
 import type { DailyCredit } from '@/domain/run';
 import { createRun } from '@/domain/runLifecycle';
@@ -45,10 +46,19 @@ export async function simulateRefreshes(samples: HealthSample[]): Promise<Replay
     },
   };
 
-  while (clock.getNow() < finishAt) {
+  // Without a new sample or a new day, a refresh repeats the one before it. Skipping those keeps
+  // a long gap fast, because each refresh reads the whole gap.
+  const arrivalIndexes = new Set(
+    samples.map(({ receivedAt }) => Math.ceil((receivedAt - firstStartsAt) / REFRESH_INTERVAL_MS)),
+  );
+  let dayEndsAt = -Infinity;
+  for (let index = 0; clock.getNow() < finishAt; index += 1) {
     clock.advance(REFRESH_INTERVAL_MS);
-    await creditHealthData(context, 'foreground');
-    health.queries.length = 0;
+    if (arrivalIndexes.has(index) || clock.getNow() >= dayEndsAt) {
+      await creditHealthData(context, 'foreground');
+      health.queries.length = 0;
+      dayEndsAt = getDayAt(data.days, clock.getNow()).endsAt;
+    }
   }
 
   return {

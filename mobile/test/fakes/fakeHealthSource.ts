@@ -52,8 +52,7 @@ function sumSamples(samples: HealthSample[], type: HealthSample['type'], interva
     .reduce((sum, sample) => sum + sample.value * getFractionInside(sample, interval), 0);
 }
 
-function readSamples(visibleSamples: HealthSample[], query: DayQuery): DayReading {
-  const samples = visibleSamples.filter((sample) => getFractionInside(sample, query) > 0);
+function readSamples(samples: HealthSample[], query: DayQuery): DayReading {
   const hasDistance = samples.some(({ type }) => type === 'distance');
   const getTotals = (interval: Interval): HealthTotals => ({
     steps: sumSamples(samples, 'steps', interval),
@@ -113,6 +112,22 @@ export function createFakeHealthSource(getNow: () => Instant) {
     samplesByDay.clear();
   }
 
+  /** Returns the received samples that overlap `interval`. */
+  function findVisibleSamples(interval: Interval): HealthSample[] {
+    const now = getNow();
+    const samples: HealthSample[] = [];
+    for (const dayNumber of getDayNumbers(interval)) {
+      for (const sample of samplesByDay.get(dayNumber) ?? []) {
+        // A sample is indexed under each day that it touches, and must count only once.
+        const isFirstDay = Math.max(sample.startsAt, interval.startsAt) >= dayNumber * DAY_MS;
+        if (isFirstDay && sample.receivedAt <= now && getFractionInside(sample, interval) > 0) {
+          samples.push(sample);
+        }
+      }
+    }
+    return samples;
+  }
+
   const source: HealthSource = {
     async readDay(query) {
       queries.push(query);
@@ -122,11 +137,8 @@ export function createFakeHealthSource(getNow: () => Instant) {
       if (query.endsAt <= state.historyStartsAt) {
         return null;
       }
-      const now = getNow();
-      const isVisible = (sample: HealthSample): boolean => sample.receivedAt <= now;
-      const samples = new Set(getDayNumbers(query).flatMap((day) => samplesByDay.get(day) ?? []));
       const isGranted = state.permissionStatus === 'granted';
-      return readSamples(isGranted ? [...samples].filter(isVisible) : [], query);
+      return readSamples(isGranted ? findVisibleSamples(query) : [], query);
     },
     getPermissionStatus: async () => state.permissionStatus,
     async requestPermission() {
