@@ -18,6 +18,8 @@ test.each([
   ['lower case', `${HEADER}\n${ROW}`.toLowerCase()],
   ['quotes', `${HEADER}\n"${ROW.replaceAll(',', '","')}"`],
   ['empty rows', `${HEADER}\n\n${ROW}\n,,,,\n  \n`],
+  ['semicolons', `${HEADER}\n${ROW}`.replaceAll(',', ';')],
+  ['tabs', `${HEADER}\n${ROW}`.replaceAll(',', '\t')],
   ['an extra column', `source,${HEADER}\nwatch,${ROW}`],
   ['an offset', `${HEADER}\n${ROW.replace('08:00:00Z', '10:00:00+02:00')}`],
 ])('reads a file with %s', (_, csv) => {
@@ -33,10 +35,15 @@ test.each([
   [ROW.replace('800', ''), /line 4: value/],
   [ROW.replace('2026-06-15T09', '2226-06-15T09'), /line 4: .*20 years/],
   [ROW.replace(',800', ''), /line 4/],
+  [ROW.replaceAll(',', ';').replace('800', '800,5'), /line 4/],
 ])('names the line of the bad row %s', (badRow, expectedMessage) => {
   expect(() => parseSamples(`${HEADER}\r\n${ROW}\r\n\r\n${badRow}\r\n`)).toThrow(expectedMessage);
 });
 
 test('names a column that the header lacks', () => {
   expect(() => parseSamples(`type,startsAt,endsAt,value\n`)).toThrow(/line 1: .* no receivedAt/);
+});
+
+test('refuses an empty file, as a failed export leaves', () => {
+  expect(() => parseSamples('')).toThrow(/line 1: the header/);
 });

@@ -53,6 +53,9 @@ function parseHeader(names: string[]): string[] {
 
 /** Parses a CSV file of health samples. Throws an error that names the line of a bad row. */
 export function parseSamples(csv: Buffer | string): HealthSample[] {
+  if (csv.length === 0) {
+    throw new Error(`line 1: the header must be ${COLUMNS.join(',')}, but the file is empty`);
+  }
   let earliest = Infinity;
   let latest = -Infinity;
 
@@ -69,6 +72,7 @@ export function parseSamples(csv: Buffer | string): HealthSample[] {
   return parse<HealthSample, Row>(csv, {
     bom: true,
     trim: true,
+    delimiter: [',', ';', '\t'],
     record_delimiter: ['\r\n', '\n', '\r'],
     skip_empty_lines: true,
     skip_records_with_empty_values: true,
