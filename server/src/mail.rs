@@ -74,6 +74,7 @@ impl Mailer for SmtpMailer {
 fn redact_error(error: smtp::Error) -> anyhow::Error {
     match error.status() {
         Some(status) => anyhow!("SMTP server replied with status {status}"),
+        None if error.is_response() => anyhow!("SMTP server sent a malformed reply"),
         None => error.into(),
     }
 }

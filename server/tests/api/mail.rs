@@ -62,3 +62,14 @@ async fn a_refusal_is_reported_without_the_address() {
 
     assert_eq!(format!("{error:#}"), "SMTP server replied with status 550");
 }
+
+#[actix_web::test]
+async fn a_malformed_reply_is_reported_without_the_address() {
+    let listener = SmtpListener::start().await;
+
+    let error = send_code(&listener, "malformed@example.org", Language::En)
+        .await
+        .unwrap_err();
+
+    assert_eq!(format!("{error:#}"), "SMTP server sent a malformed reply");
+}

@@ -1,4 +1,5 @@
-//! A minimal SMTP server on loopback. It refuses recipients whose name is `unknown`.
+//! A minimal SMTP server on loopback. It refuses recipients whose name is `unknown`, and sends a
+//! reply without a status to those whose name is `malformed`.
 
 use tokio::io::{AsyncBufReadExt, AsyncWriteExt, BufReader};
 use tokio::net::{TcpListener, TcpStream};
@@ -52,6 +53,8 @@ async fn serve_connection(
             recipient = address.trim_matches(['<', '>']).to_owned();
             if recipient.starts_with("unknown@") {
                 reply = format!("550 no mailbox {recipient}\r\n");
+            } else if recipient.starts_with("malformed@") {
+                reply = format!("no mailbox {recipient}\r\n");
             }
         } else if line == "DATA" {
             writer.write_all(b"354 Continue\r\n").await?;
