@@ -3,6 +3,7 @@
 use std::fmt::Display;
 use std::future::{Ready, ready};
 use std::pin::Pin;
+use std::time::Duration;
 
 use actix_web::dev::Payload;
 use actix_web::{FromRequest, HttpRequest, web};
@@ -15,6 +16,8 @@ use crate::error::{ApiError, ApiResult};
 use crate::server::AppState;
 
 pub const MAX_BODY_BYTES: usize = 1024 * 1024;
+/// Frees the buffer of a stalled upload. Above the app's request timeout of 15 seconds.
+const BODY_TIMEOUT: Duration = Duration::from_secs(20);
 
 /// The device whose valid session token the request carries.
 pub struct SignedInDevice(pub DeviceId);
@@ -54,12 +57,7 @@ impl<T: DeserializeOwned> FromRequest for JsonBody<T> {
     fn from_request(request: &HttpRequest, payload: &mut Payload) -> Self::Future {
         let payload = web::Payload::from_request(request, payload).into_inner();
         Box::pin(async move {
-            let bytes = payload
-                .map_err(describe_malformed_request)?
-                .to_bytes_limited(MAX_BODY_BYTES)
-                .await
-                .map_err(|_| ApiError::BodyTooLarge)?
-                .map_err(describe_malformed_request)?;
+            let bytes = read_body(payload.map_err(describe_malformed_request)?).await?;
             let mut deserializer = serde_json::Deserializer::from_slice(&bytes);
             let value = serde_path_to_error::deserialize(&mut deserializer)
                 .map_err(describe_parse_error)?;
@@ -93,6 +91,14 @@ pub fn describe_malformed_request(error: impl Display) -> ApiError {
         field: None,
         message: error.to_string(),
     }
+}
+
+async fn read_body(payload: web::Payload) -> ApiResult<web::Bytes> {
+    tokio::time::timeout(BODY_TIMEOUT, payload.to_bytes_limited(MAX_BODY_BYTES))
+        .await
+        .map_err(|_| describe_malformed_request("request body timeout"))?
+        .map_err(|_| ApiError::BodyTooLarge)?
+        .map_err(describe_malformed_request)
 }
 
 fn describe_parse_error<E: Display>(error: serde_path_to_error::Error<E>) -> ApiError {

@@ -8,6 +8,7 @@ mod support;
 
 mod app_store;
 mod backup;
+mod body_timeout;
 mod deletion;
 mod durability;
 mod linking;
