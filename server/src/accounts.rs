@@ -5,7 +5,7 @@ use diesel::prelude::*;
 
 use crate::auth::device::DeviceId;
 use crate::clock::{DAY_MS, get_current_time_ms};
-use crate::db::schema::{accounts, deleted_epochs, devices, sign_in_codes};
+use crate::db::schema::{accounts, deleted_epochs, devices, former_epochs, sign_in_codes};
 use crate::db::writer::WriteContext;
 use crate::error::{ApiError, ApiResult};
 use crate::sync::SyncPosition;
@@ -132,6 +132,12 @@ pub fn delete_account(context: &mut WriteContext, device_id: &DeviceId) -> Query
     };
     diesel::insert_into(deleted_epochs::table)
         .values(deleted_epochs::epoch.eq(&account.epoch))
+        .execute(context.connection)?;
+    former_epochs::table
+        .filter(former_epochs::account_id.eq(account.id))
+        .select((former_epochs::epoch,))
+        .insert_into(deleted_epochs::table)
+        .into_columns((deleted_epochs::epoch,))
         .execute(context.connection)?;
     if let Some(email) = &account.email {
         diesel::delete(sign_in_codes::table.find(email)).execute(context.connection)?;

@@ -6,7 +6,7 @@ use diesel::prelude::*;
 use super::device::DeviceId;
 use super::email::EmailAddress;
 use crate::accounts::{Account, extend_entitlement, find_or_create_account};
-use crate::db::schema::{accounts, devices};
+use crate::db::schema::{accounts, devices, former_epochs};
 use crate::db::writer::WriteContext;
 use crate::error::ApiResult;
 use crate::sync::store::copy_records;
@@ -57,6 +57,26 @@ fn move_device(
     // Nobody can reach `source` any more, and the device may not have pulled all of it.
     copy_records(context, source.id, &mut target)?;
     extend_entitlement(context.connection, &target, source.entitled_until)?;
+    transfer_epochs(context.connection, source, &target)?;
     diesel::delete(accounts::table.find(source.id)).execute(context.connection)?;
+    Ok(())
+}
+
+/// Makes every epoch of `source` a former epoch of `target`. An offline phone that shares the moved
+/// device's token still holds one of them.
+fn transfer_epochs(
+    connection: &mut SqliteConnection,
+    source: &Account,
+    target: &Account,
+) -> QueryResult<()> {
+    diesel::update(former_epochs::table.filter(former_epochs::account_id.eq(source.id)))
+        .set(former_epochs::account_id.eq(target.id))
+        .execute(connection)?;
+    diesel::insert_into(former_epochs::table)
+        .values((
+            former_epochs::account_id.eq(target.id),
+            former_epochs::epoch.eq(&source.epoch),
+        ))
+        .execute(connection)?;
     Ok(())
 }

@@ -9,7 +9,7 @@ use diesel::dsl::sql;
 use diesel::prelude::*;
 use diesel::sql_types::Text;
 
-use super::schema::{accounts, backup_markers};
+use super::schema::{accounts, backup_markers, former_epochs};
 use super::{convert_path, open_write_connection};
 
 const FILE_NAME_FORMAT: &str = "senda-%Y%m%dT%H%M%S%.3fZ.sqlite3";
@@ -58,6 +58,11 @@ pub fn create_backup(database_path: &Path, config: &BackupConfig) -> anyhow::Res
 pub(super) fn replace_epochs_if_restored(connection: &mut SqliteConnection) -> QueryResult<()> {
     connection.immediate_transaction(|connection| {
         if diesel::delete(backup_markers::table).execute(connection)? > 0 {
+            accounts::table
+                .select((accounts::id, accounts::epoch))
+                .insert_into(former_epochs::table)
+                .into_columns((former_epochs::account_id, former_epochs::epoch))
+                .execute(connection)?;
             let account_count = diesel::update(accounts::table)
                 .set(accounts::epoch.eq(sql::<Text>("lower(hex(randomblob(16)))")))
                 .execute(connection)?;

@@ -34,6 +34,13 @@ diesel::table! {
 }
 
 diesel::table! {
+    former_epochs (account_id, epoch) {
+        account_id -> BigInt,
+        epoch -> Text,
+    }
+}
+
+diesel::table! {
     records (account_id, record_key) {
         account_id -> BigInt,
         record_key -> Text,
@@ -52,6 +59,7 @@ diesel::table! {
 }
 
 diesel::joinable!(devices -> accounts (account_id));
+diesel::joinable!(former_epochs -> accounts (account_id));
 diesel::joinable!(records -> accounts (account_id));
 
-diesel::allow_tables_to_appear_in_same_query!(accounts, devices, records);
+diesel::allow_tables_to_appear_in_same_query!(accounts, devices, former_epochs, records);

@@ -66,3 +66,19 @@ async fn rotation_deletes_only_the_oldest_backups() {
     assert_eq!(after.len(), 3);
     assert_eq!((&after[0], &after[2]), (&before[1], &unrelated_file));
 }
+
+#[actix_web::test]
+async fn an_epoch_from_before_a_restore_is_deleted_with_the_account() {
+    let server = TestServer::start();
+    let (mut deleting, mut offline_device) = server.create_linked_devices().await;
+    let restored = TestServer::start_from_file(&run_backup_job(&server).await[0]);
+    deleting.base_url = restored.base_url.clone();
+    offline_device.base_url = restored.base_url.clone();
+
+    deleting.delete_account().await.expect_success();
+
+    offline_device
+        .push_runs(&[create_run(1, 100.0)])
+        .await
+        .assert_error(410, "account_deleted");
+}

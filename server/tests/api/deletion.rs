@@ -164,3 +164,22 @@ async fn signing_in_after_deletion_starts_an_empty_account() {
         .await
         .assert_error(403, "subscription_required");
 }
+
+#[actix_web::test]
+async fn an_epoch_from_before_linking_is_deleted_with_the_account() {
+    let server = TestServer::start();
+    let deleting = server.create_subscriber().await;
+    let offline_device = deleting.clone();
+    server.create_linked_devices().await;
+    server
+        .link_device(&deleting, "walker@example.org")
+        .await
+        .expect_success();
+
+    deleting.delete_account().await.expect_success();
+
+    offline_device
+        .push_runs(&[create_run(1, 100.0)])
+        .await
+        .assert_error(410, "account_deleted");
+}
