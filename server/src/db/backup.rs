@@ -28,6 +28,7 @@ pub fn create_backup(database_path: &Path, config: &BackupConfig) -> anyhow::Res
         "database {} does not exist",
         database_path.display()
     );
+    let _lock_file = acquire_backup_lock(database_path)?;
     fs::create_dir_all(&config.directory)
         .with_context(|| format!("creating {}", config.directory.display()))?;
     let partial_path = config.directory.join(PARTIAL_FILE_NAME);
@@ -73,6 +74,16 @@ pub(super) fn replace_epochs_if_restored(connection: &mut SqliteConnection) -> Q
         }
         Ok(())
     })
+}
+
+/// Waits for any other backup of the database, since all of them write to `PARTIAL_FILE_NAME`.
+/// Closing the returned file releases the lock.
+fn acquire_backup_lock(database_path: &Path) -> anyhow::Result<File> {
+    let path = database_path.with_added_extension("backup-lock");
+    let file = File::create(&path).with_context(|| format!("creating {}", path.display()))?;
+    file.lock()
+        .with_context(|| format!("locking {}", path.display()))?;
+    Ok(file)
 }
 
 fn delete_old_backups(config: &BackupConfig) -> std::io::Result<()> {

@@ -1,6 +1,7 @@
 use std::fs;
 use std::path::PathBuf;
 
+use futures_util::future::join_all;
 use senda_server::db::prepare_database;
 use senda_server::jobs::back_up_database;
 use serde_json::json;
@@ -81,4 +82,13 @@ async fn an_epoch_from_before_a_restore_is_deleted_with_the_account() {
         .push_runs(&[create_run(1, 100.0)])
         .await
         .assert_error(410, "account_deleted");
+}
+
+#[actix_web::test]
+async fn concurrent_backups_all_succeed() {
+    let server = TestServer::start();
+
+    let results = join_all((0..8).map(|_| back_up_database(server.state.clone()))).await;
+
+    assert!(results.iter().all(Result::is_ok), "{results:?}");
 }
