@@ -3,11 +3,11 @@ import { defineJourney } from '@/content/defineJourney';
 import { getNextWaypoint, getProgress } from './progress';
 import { getRoute } from './route';
 
-const text = (value) => ({ en: value, es: value, ca: value });
+const createText = (value) => ({ en: value, es: value, ca: value });
 const createStage = (id, lengthM, sights = []) => ({
   id,
-  name: text(id),
-  story: text(id),
+  name: createText(id),
+  story: createText(id),
   lengthM,
   sights,
 });
@@ -16,7 +16,7 @@ const journey = defineJourney({
   overview: { id: 'example' },
   map: { milestones: [{ pathEnd: 0.2 }, { pathEnd: 0.6 }, { pathEnd: 1 }] },
   stages: [
-    createStage('first', 2000, [{ id: 'well', name: text('well'), offsetM: 500 }]),
+    createStage('first', 2000, [{ id: 'well', name: createText('well'), offsetM: 500 }]),
     createStage('second', 1001),
   ],
   extendedStages: [createStage('third', 4000)],

@@ -33,7 +33,7 @@ export function createAppStore(services: Services): AppStore {
   let midnightTimer: ReturnType<typeof setTimeout> | undefined;
   const store = createStore<AppState>(() => deriveState(data, transient));
 
-  function commit(nextData: AppData, changes?: Partial<TransientState>): void {
+  function commitState(nextData: AppData, changes?: Partial<TransientState>): void {
     const previous = { data, state: store.getState() };
     data = nextData;
     transient = { ...transient, ...changes };
@@ -46,7 +46,7 @@ export function createAppStore(services: Services): AppStore {
   function updateData(update: (current: AppData) => AppData): void {
     const nextData = update(data);
     if (nextData !== data) {
-      commit(nextData);
+      commitState(nextData);
       if (transient.isHydrated) {
         void persistence.saveData();
       }
@@ -59,19 +59,19 @@ export function createAppStore(services: Services): AppStore {
     backupFile: services.backupFile,
     getData,
     updateData,
-    onSaveSettled: (hasWriteFailed) => commit(data, { hasWriteFailed }),
+    onSaveSettled: (hasWriteFailed) => commitState(data, { hasWriteFailed }),
   });
   const context: StoreContext = {
     services,
     getData,
     updateData,
     getState: store.getState,
-    setTransientState: (changes) => commit(data, changes),
+    setTransientState: (changes) => commitState(data, changes),
     saveData: persistence.saveData,
   };
   const hydration = persistence.loadData().then((loadedData) => {
     const today = getDayAt(loadedData.days, services.getNow()).date;
-    commit(loadedData, { isHydrated: true, today });
+    commitState(loadedData, { isHydrated: true, today });
   });
 
   const requestRound = (): void => syncClient.requestRound();

@@ -21,7 +21,7 @@ async function launchWithThreeRuns() {
   return { device, runIds };
 }
 
-async function lapse(device) {
+async function expireSubscription(device) {
   device.services.billing.expireSubscription();
   await device.refresh();
 }
@@ -35,7 +35,7 @@ describe('a lapse', () => {
   test('leaves the latest started of equally recent runs active, after a relaunch', async () => {
     const { device } = await launchWithThreeRuns();
     const relaunched = await device.relaunch();
-    await lapse(relaunched);
+    await expireSubscription(relaunched);
 
     expect(getStates(relaunched)).toEqual(['lapse', 'lapse', 'active']);
     expect(relaunched.getState().hasLapseNotice).toBe(true);
@@ -45,14 +45,14 @@ describe('a lapse', () => {
     const { device, runIds } = await launchWithThreeRuns();
     device.actions.pauseRun(runIds[0]);
     device.actions.resumeRun(runIds[0]);
-    await lapse(device);
+    await expireSubscription(device);
 
     expect(getStates(device)).toEqual(['active', 'lapse', 'lapse']);
   });
 
   test('lets the active paid run finish, and its slot go to a new run', async () => {
     const { device, runIds } = await launchWithThreeRuns();
-    await lapse(device);
+    await expireSubscription(device);
     await device.walk(30_000);
 
     expect(device.getRun(runIds[2]).state).toBe('completed');
@@ -61,7 +61,7 @@ describe('a lapse', () => {
 
   test('resumes a free run only once no other is active', async () => {
     const { device, runIds } = await launchWithThreeRuns();
-    await lapse(device);
+    await expireSubscription(device);
 
     expect(device.actions.resumeRun(runIds[0])).toBe('needsSlot');
     device.actions.pauseRun(runIds[2]);
@@ -70,7 +70,7 @@ describe('a lapse', () => {
 
   test('needs Voyager to resume a paid run', async () => {
     const { device, runIds } = await launchWithThreeRuns();
-    await lapse(device);
+    await expireSubscription(device);
     device.actions.pauseRun(runIds[2]);
 
     expect(device.actions.resumeRun(runIds[2])).toBe('needsVoyager');
@@ -81,7 +81,7 @@ describe('subscribing again', () => {
   test('resumes the runs that the lapse paused, not those that the user paused', async () => {
     const { device, runIds } = await launchWithThreeRuns();
     device.actions.pauseRun(runIds[0]);
-    await lapse(device);
+    await expireSubscription(device);
     await device.actions.purchaseSubscription();
 
     expect(getStates(device)).toEqual(['user', 'active', 'active']);
@@ -91,7 +91,7 @@ describe('subscribing again', () => {
   test('resumes no more runs than the limit', async () => {
     const device = await launchVoyagerDevice();
     ['quest', 'camino-sarria', 'paid-route'].forEach((journeyId) => device.startRun(journeyId));
-    await lapse(device);
+    await expireSubscription(device);
     device.actions.abandonRun(device.getState().runs[2].id);
     device.startRun('long-route');
     await device.actions.purchaseSubscription();

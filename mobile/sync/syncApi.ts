@@ -53,7 +53,7 @@ export function createSyncApi(services: SyncServices, onSignIn?: () => void): Sy
   });
   let sessionToken: string | null = null;
 
-  async function send(config: AxiosRequestConfig, expectedStatus = 200): Promise<unknown> {
+  async function sendRequest(config: AxiosRequestConfig, expectedStatus = 200): Promise<unknown> {
     const response = await http.request(config);
     if (response.status !== expectedStatus) {
       throw createResponseError(response);
@@ -64,7 +64,7 @@ export function createSyncApi(services: SyncServices, onSignIn?: () => void): Sy
   async function signIn(mailedCode?: Schemas['MailedCode']): Promise<void> {
     const deviceToken = await services.getDeviceToken();
     const data: Schemas['SessionRequest'] = { deviceToken, mailedCode };
-    const reply = await send({ method: 'post', url: '/auth/session', data });
+    const reply = await sendRequest({ method: 'post', url: '/auth/session', data });
     sessionToken = v.parse(sessionSchema, reply).sessionToken;
     onSignIn?.();
   }
@@ -72,7 +72,10 @@ export function createSyncApi(services: SyncServices, onSignIn?: () => void): Sy
   /** Signs in when there is no session, and once more after a 401. */
   async function sendSignedIn(config: AxiosRequestConfig, expectedStatus = 200): Promise<unknown> {
     const sendWithSession = (): Promise<unknown> =>
-      send({ ...config, headers: { Authorization: `Bearer ${sessionToken}` } }, expectedStatus);
+      sendRequest(
+        { ...config, headers: { Authorization: `Bearer ${sessionToken}` } },
+        expectedStatus,
+      );
 
     if (sessionToken === null) {
       await signIn();
@@ -95,7 +98,7 @@ export function createSyncApi(services: SyncServices, onSignIn?: () => void): Sy
     },
     signIn,
     async requestCode(data) {
-      await send({ method: 'post', url: '/auth/code', data }, 204);
+      await sendRequest({ method: 'post', url: '/auth/code', data }, 204);
     },
     async submitPurchase(data) {
       return v.parse(

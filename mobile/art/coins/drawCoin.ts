@@ -3,17 +3,17 @@ import type { CoinVariant } from '@/domain/journey';
 import {
   createGradient,
   createRadialGradient,
-  darken,
+  darkenColor,
   drawAt,
   drawCircle,
   drawClipped,
   drawPath,
   drawStroke,
   joinMarkup,
-  lighten,
+  lightenColor,
   type Markup,
   mixColors,
-  repeat,
+  createSequence,
 } from '../kit';
 import type { CoinDesign, EmblemLayer } from './emblem';
 import {
@@ -157,7 +157,9 @@ function drawRim(metal: Metal): Markup {
 function drawGuilloche(variant: CoinVariant, color: string): Markup {
   switch (variant) {
     case 'base':
-      return repeat(12, (index) => drawStroke(traceEllipse(0, 0, 18 + index * 10), color, 3, 0.12));
+      return createSequence(12, (index) =>
+        drawStroke(traceEllipse(0, 0, 18 + index * 10), color, 3, 0.12),
+      );
     case 'hero':
       return drawPath(traceSunburst(ENAMEL_RADIUS, 24), color, 0.26);
     case 'secret':
@@ -167,13 +169,13 @@ function drawGuilloche(variant: CoinVariant, color: string): Markup {
 
 function drawEnamel(variant: CoinVariant, color: string): Markup {
   const glaze = createRadialGradient([
-    lighten(color, 0.22),
+    lightenColor(color, 0.22),
     color,
-    mixColors(darken(color, 0.4), '#000000', 0.2),
+    mixColors(darkenColor(color, 0.4), '#000000', 0.2),
   ]);
   return drawClipped(traceEllipse(0, 0, ENAMEL_RADIUS), [
     drawCircle(0, 0, ENAMEL_RADIUS + 1, glaze),
-    drawGuilloche(variant, mixColors(lighten(color, 0.9), '#FFFFFF', 0.15)),
+    drawGuilloche(variant, mixColors(lightenColor(color, 0.9), '#FFFFFF', 0.15)),
     drawPath(
       'M-140 30C-90-40 10-90 110-96L0-200L-200-100Z',
       createGradient([
@@ -191,8 +193,8 @@ function drawJewels(color: string): Markup {
   const jewel = [
     drawInRelief('jewel-relief', drawPath('M0-19L15 0L0 19L-15 0Z', METALS.hero.light)),
     drawPath('M0-13L10 0L0 13L-10 0Z', color),
-    drawPath('M0-13V0H-10Z', mixColors(lighten(color, 0.9), '#FFFFFF', 0.45)),
-    drawPath('M0-13V0H10Z', lighten(color, 0.6)),
+    drawPath('M0-13V0H-10Z', mixColors(lightenColor(color, 0.9), '#FFFFFF', 0.45)),
+    drawPath('M0-13V0H10Z', lightenColor(color, 0.6)),
   ];
   return [
     [0, -159],

@@ -3,7 +3,7 @@ import type { CoinVariant } from '@/domain/journey';
 import { COIN_FRAME, drawCoin, drawSilhouette } from './drawCoin';
 import type { CoinDesigns } from './emblem';
 import { writeImageSet } from '../pipeline/imageSets';
-import { rasterize } from '../pipeline/rasterize';
+import { rasterizeMarkup } from '../pipeline/rasterize';
 import { driftingOrchardCoins } from './quests/driftingOrchard';
 import { emberGateCoins } from './quests/emberGate';
 import { glowwormDeepCoins } from './quests/glowwormDeep';
@@ -35,7 +35,7 @@ export function renderCoins(): Promise<number> {
   const coins = designs.map(([key, design]) => ({
     key,
     fileName: `${key}.webp`,
-    image: rasterize(drawCoin(getVariant(key), design), COIN_FRAME, PIXEL_WIDTH).webp({
+    image: rasterizeMarkup(drawCoin(getVariant(key), design), COIN_FRAME, PIXEL_WIDTH).webp({
       quality: 66,
       alphaQuality: 70,
       smartSubsample: true,
@@ -46,7 +46,9 @@ export function renderCoins(): Promise<number> {
     .map(([key, design]) => ({
       key,
       fileName: `${key}-silhouette.webp`,
-      image: rasterize(drawSilhouette(design), COIN_FRAME, PIXEL_WIDTH).webp({ lossless: true }),
+      image: rasterizeMarkup(drawSilhouette(design), COIN_FRAME, PIXEL_WIDTH).webp({
+        lossless: true,
+      }),
     }));
   return writeImageSet('coins', [
     { declaration: 'coinImages: Record<string, number>', images: coins },

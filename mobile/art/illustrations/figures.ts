@@ -4,7 +4,7 @@ import { WALKER_LAYERS, WALKER_VIEW_BOX, type WalkerLayer } from '@/constants/wa
 import {
   createGradient,
   createRandom,
-  darken,
+  darkenColor,
   drawAt,
   drawCircle,
   drawEllipse,
@@ -14,8 +14,8 @@ import {
   drawStroke,
   getRatio,
   getRibbon,
-  interpolate,
-  lighten,
+  interpolateValue,
+  lightenColor,
   type Markup,
   type Pair,
   parsePoints,
@@ -84,7 +84,7 @@ export function traceTrail(points: string, nearWidth: number, farWidth: number):
   );
   const [nearY, farY] = [course[0][1], course[course.length - 1][1]];
   const outline = getRibbon(course, ([, y]) =>
-    interpolate(farWidth, nearWidth, getRatio(y, farY, nearY) ** 1.3),
+    interpolateValue(farWidth, nearWidth, getRatio(y, farY, nearY) ** 1.3),
   );
   return tracePolygon(outline.map(([x, y]) => [x, y / TRAIL_FORESHORTENING]));
 }
@@ -103,9 +103,13 @@ export function drawTrails(outlines: string[], colors = ['#FFF0C4', '#EFD29A']):
 /** Returns a wooden post or plank along `pathData`, with a lit edge. */
 export function drawTimber(pathData: string, width: number, color = WOOD): Markup {
   return [
-    drawStroke(pathData, darken(color, 0.38), width),
+    drawStroke(pathData, darkenColor(color, 0.38), width),
     drawAt(width * 0.12, -width * 0.12, drawStroke(pathData, color, width * 0.72)),
-    drawAt(width * 0.28, -width * 0.28, drawStroke(pathData, lighten(color, 0.3), width * 0.16)),
+    drawAt(
+      width * 0.28,
+      -width * 0.28,
+      drawStroke(pathData, lightenColor(color, 0.3), width * 0.16),
+    ),
   ];
 }
 

@@ -4,7 +4,7 @@ import { SCENE_WIDTH } from '@/domain/sceneLayout';
 
 import type { Markup } from '../kit';
 import { writeImageSet } from '../pipeline/imageSets';
-import { rasterize } from '../pipeline/rasterize';
+import { rasterizeMarkup } from '../pipeline/rasterize';
 import { drawOnboardingJourney } from './panoramas/onboardingJourney';
 import { drawOnboardingPrivacy } from './panoramas/onboardingPrivacy';
 import { drawOnboardingWalk } from './panoramas/onboardingWalk';
@@ -24,11 +24,11 @@ import { drawStoreClosed } from './vignettes/storeClosed';
 const WEBP_OPTIONS = { quality: 84, smartSubsample: true };
 
 function rasterizePanorama(markup: Markup, height: number): Sharp {
-  return rasterize(markup, { x: 0, y: 0, width: SCENE_WIDTH, height }, 1170).removeAlpha();
+  return rasterizeMarkup(markup, { x: 0, y: 0, width: SCENE_WIDTH, height }, 1170).removeAlpha();
 }
 
 function rasterizeVignette(markup: Markup): Sharp {
-  return rasterize(markup, VIGNETTE_FRAME, 720);
+  return rasterizeMarkup(markup, VIGNETTE_FRAME, 720);
 }
 
 /** Writes the onboarding, paywall and empty-state pictures, and returns their size in bytes. */

@@ -1,5 +1,5 @@
-import { darken, lighten } from './color';
-import { interpolate, repeat } from './geometry';
+import { darkenColor, lightenColor } from './color';
+import { interpolateValue, createSequence } from './geometry';
 import { createRandom } from './random';
 import {
   createGradient,
@@ -52,7 +52,7 @@ export function drawArcade(
   frameColor?: string,
 ): Markup {
   const bay = span / count;
-  return repeat(count, (index) =>
+  return createSequence(count, (index) =>
     drawArch(x - span / 2 + bay * (index + 0.5), y, bay * 0.56, height, fill, frameColor),
   );
 }
@@ -60,9 +60,9 @@ export function drawArcade(
 /** Returns scattered stones in courses, over a wall centred on the origin. */
 export function drawMasonry(width: number, height: number, color: string): Markup {
   const random = createRandom(`${width}x${height}`);
-  return repeat((width * height) / 34, (index) => {
+  return createSequence((width * height) / 34, (index) => {
     const y = -3 * Math.floor(random.between(1, height / 3));
-    const tone = index % 3 === 0 ? lighten(color, 0.2) : darken(color, 0.2);
+    const tone = index % 3 === 0 ? lightenColor(color, 0.2) : darkenColor(color, 0.2);
     return drawRect(
       random.between(-width / 2, width / 2 - 4.5),
       y,
@@ -82,13 +82,13 @@ export function drawBlock(
   style: BuildingStyle,
 ): Markup {
   return [
-    drawRect(-width / 2 - depth, -height, depth + 0.3, height, darken(style.wall, 0.34)),
+    drawRect(-width / 2 - depth, -height, depth + 0.3, height, darkenColor(style.wall, 0.34)),
     drawRect(
       -width / 2,
       -height,
       width,
       height,
-      createGradient([lighten(style.wall, 0.08), darken(style.wall, 0.08)]),
+      createGradient([lightenColor(style.wall, 0.08), darkenColor(style.wall, 0.08)]),
     ),
     style.hasMasonry ? drawMasonry(width, height, style.wall) : '',
   ];
@@ -97,14 +97,14 @@ export function drawBlock(
 /** Returns a projecting ledge, centred on (`x`, `y`), with its shadow. */
 export function drawCornice(x: number, y: number, width: number, color: string): Markup {
   return [
-    drawRect(x - width / 2 + 1, y, width - 2, 1.6, darken(color, 0.45), 0.6),
-    drawRect(x - width / 2, y - 1.6, width, 1.8, lighten(color, 0.2)),
+    drawRect(x - width / 2 + 1, y, width - 2, 1.6, darkenColor(color, 0.45), 0.6),
+    drawRect(x - width / 2, y - 1.6, width, 1.8, lightenColor(color, 0.2)),
   ];
 }
 
 export function drawBattlements(width: number, color: string): Markup {
-  return repeat(Math.max(width / 6, 2), (_, ratio) =>
-    drawRect(interpolate(-width / 2, width / 2 - 3.4, ratio), -3.6, 3.4, 4, color),
+  return createSequence(Math.max(width / 6, 2), (_, ratio) =>
+    drawRect(interpolateValue(-width / 2, width / 2 - 3.4, ratio), -3.6, 3.4, 4, color),
   );
 }
 
@@ -124,10 +124,13 @@ function drawRoofSlope(
   rise: number,
   color: string,
 ): Markup {
-  const courses = repeat(rise / 2.6, (index) => `M${left} ${eaveY - index * 2.6 - 1}H${right}`);
+  const courses = createSequence(
+    rise / 2.6,
+    (index) => `M${left} ${eaveY - index * 2.6 - 1}H${right}`,
+  );
   return [
-    drawPath(outline, createGradient([lighten(color, 0.14), color])),
-    drawClipped(outline, drawStroke(courses.join(''), darken(color, 0.3), 0.5, 0.55)),
+    drawPath(outline, createGradient([lightenColor(color, 0.14), color])),
+    drawClipped(outline, drawStroke(courses.join(''), darkenColor(color, 0.3), 0.5, 0.55)),
   ];
 }
 
@@ -138,14 +141,14 @@ export function drawHouse(width: number, height: number, style: BuildingStyle): 
   const rise = depth * 0.68;
   const ridgeX = -half - depth / 2;
   const bayCount = Math.max(Math.round(width / 9), 2);
-  const openings = repeat(Math.max(Math.floor(height / 9.5), 1), (storey) =>
-    repeat(bayCount, (bay) => {
+  const openings = createSequence(Math.max(Math.floor(height / 9.5), 1), (storey) =>
+    createSequence(bayCount, (bay) => {
       const x = -half + (width / bayCount) * (bay + 0.5);
       if (storey === 0 && bay === Math.floor((bayCount - 1) / 2))
-        return drawArch(x, 0, 4.2, 8, darken(style.roof, 0.5));
+        return drawArch(x, 0, 4.2, 8, darkenColor(style.roof, 0.5));
       const y = -8.4 - storey * 9;
       return [
-        drawRect(x - 2.2, y - 0.6, 4.4, 5.4, lighten(style.wall, 0.25)),
+        drawRect(x - 2.2, y - 0.6, 4.4, 5.4, lightenColor(style.wall, 0.25)),
         drawRect(x - 1.6, y, 3.2, 4, style.window),
       ];
     }),
@@ -154,21 +157,21 @@ export function drawHouse(width: number, height: number, style: BuildingStyle): 
   return [
     drawPath(
       `M${-half - depth} ${-height + 0.3}L${ridgeX} ${-height - rise}L${-half} ${-height + 0.3}Z`,
-      darken(style.wall, 0.34),
+      darkenColor(style.wall, 0.34),
     ),
     drawBlock(width, height, depth, style),
     drawRect(ridgeX - 1.3, -height, 2.6, 3.6, style.window),
-    drawRect(-half, -height, width, 2.2, darken(style.wall, 0.5), 0.45),
+    drawRect(-half, -height, width, 2.2, darkenColor(style.wall, 0.5), 0.45),
     openings,
     drawRoofSlope(slope, ridgeX, half + 2, -height, rise, style.roof),
     drawStroke(
       `M${-half - depth - 1} ${-height + 0.8}L${ridgeX} ${-height - rise + 0.4}`,
-      darken(style.roof, 0.3),
+      darkenColor(style.roof, 0.3),
       1.4,
     ),
     drawAt(half * 0.3, -height - rise + 3, [
       drawBlock(2.4, 6.5, 1.2, { ...style, hasMasonry: false }),
-      drawRect(-3, -7.4, 4.8, 1.2, darken(style.roof)),
+      drawRect(-3, -7.4, 4.8, 1.2, darkenColor(style.roof)),
     ]),
   ];
 }
@@ -193,10 +196,10 @@ export function drawGabledHall(
       height * 0.36,
       style.window,
     ),
-    drawRoofSlope(slope, -half - depth - 2, 0, -height, rise, darken(style.roof, 0.1)),
+    drawRoofSlope(slope, -half - depth - 2, 0, -height, rise, darkenColor(style.roof, 0.1)),
     drawPath(
       `M${-half} ${-height + 0.4}L0 ${-height - rise}L${half} ${-height + 0.4}Z`,
-      lighten(style.wall, 0.08),
+      lightenColor(style.wall, 0.08),
     ),
     drawStroke(
       `M${-half - 1} ${-height + 0.6}L0 ${-height - rise}L${half + 1} ${-height + 0.6}`,
@@ -217,7 +220,7 @@ export function drawRoof(shape: RoofShape, width: number, height: number, color:
       dome: `M${half} 0C${half} ${-height * 0.7} ${half * 0.3} ${-height * 0.85} 0 ${-height}`,
     })[shape];
   return [
-    drawPath(`${traceHalf(-width / 2)}V0Z`, darken(color, 0.3)),
+    drawPath(`${traceHalf(-width / 2)}V0Z`, darkenColor(color, 0.3)),
     drawPath(`${traceHalf(width / 2)}L${-width * 0.16} 0Z`, color),
   ];
 }
@@ -258,9 +261,9 @@ export function drawCylinder(
 ): Markup {
   const shading = createGradient(
     [
-      [0, darken(color, 0.42)],
-      [0.35, darken(color, 0.2)],
-      [0.7, lighten(color, 0.12)],
+      [0, darkenColor(color, 0.42)],
+      [0.35, darkenColor(color, 0.2)],
+      [0.7, lightenColor(color, 0.12)],
       [1, color],
     ],
     'right',

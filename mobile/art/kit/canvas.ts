@@ -5,10 +5,10 @@ import { mixColors, multiplyColors, replaceColors } from './color';
 import {
   getCorners,
   getRatio,
-  interpolate,
+  interpolateValue,
   isInsidePolygon,
   type Pair,
-  repeat,
+  createSequence,
   samplePath,
 } from './geometry';
 import { createRandom, type Random } from './random';
@@ -95,7 +95,7 @@ export function flattenCanvas({ layers, sprites }: Canvas): Markup {
 }
 
 /** Adds `markup`, in scene coordinates and with its colours unchanged, to the top of `layer`. */
-export function paint(canvas: Canvas, layer: Layer, markup: Markup): void {
+export function paintLayer(canvas: Canvas, layer: Layer, markup: Markup): void {
   canvas.layers[layer].push(markup);
 }
 
@@ -105,7 +105,7 @@ export function getNearness(canvas: Canvas, y: number): number {
 }
 
 export function getScale(canvas: Canvas, y: number): number {
-  return interpolate(...canvas.scaleRange, getNearness(canvas, y));
+  return interpolateValue(...canvas.scaleRange, getNearness(canvas, y));
 }
 
 /** Returns 1 when light comes from the right and -1 when it comes from the left. */
@@ -113,7 +113,7 @@ export function getLightSign(canvas: Canvas): number {
   return canvas.lightSide === 'right' ? 1 : -1;
 }
 
-/** Records what covers `outline`, for `scatter`. A later mark overrides an earlier one. */
+/** Records what covers `outline`, for `scatterSpecies`. A later mark overrides an earlier one. */
 export function markSurface(canvas: Canvas, surface: Surface, outline: Pair[]): void {
   canvas.surfaces.unshift({ surface, outline });
 }
@@ -126,7 +126,7 @@ export function markClearing(
   radiusX: number,
   radiusY: number,
 ): void {
-  const outline = repeat(17, (_, ratio): Pair => [
+  const outline = createSequence(17, (_, ratio): Pair => [
     x + Math.cos(ratio * 2 * Math.PI) * radiusX,
     y + Math.sin(ratio * 2 * Math.PI) * radiusY,
   ]);
@@ -149,7 +149,7 @@ export type Placement = Transform & {
 };
 
 /** Stands a sprite, drawn with its base at the origin, at (`x`, `y`) in haze and ambient light. */
-export function place(
+export function placeSprite(
   canvas: Canvas,
   x: number,
   y: number,
@@ -167,7 +167,7 @@ export function place(
   if (shadowWidth > 0) {
     const radius = shadowWidth * scale * 0.85;
     const shadowX = x - getLightSign(canvas) * radius * 0.3;
-    paint(
+    paintLayer(
       canvas,
       'shadows',
       drawSoftEllipse(shadowX, y + 1, radius, radius * 0.28, canvas.shadowColor, 0.6),
@@ -198,7 +198,7 @@ export function placeLandmarkAt(
   placement: Placement = {},
 ): void {
   const defaults = { hazeFactor: 0.3, shadowWidth: landmark.width * 0.9, size: landmark };
-  place(canvas, x, y, landmark.markup, { ...defaults, ...placement });
+  placeSprite(canvas, x, y, landmark.markup, { ...defaults, ...placement });
 }
 
 /** Centres `landmark` on the landmark point of the milestone at `index` (from 0). */

@@ -1,4 +1,4 @@
-import { getRatio, interpolate } from './geometry';
+import { getRatio, interpolateValue } from './geometry';
 
 /** Every colour that this module takes is six-digit hexadecimal, such as `#3d7a4f`. */
 const HEX_COLOR_PATTERN = /#[0-9a-f]{6}\b/gi;
@@ -20,7 +20,7 @@ function formatColor(channels: number[]): string {
 export function mixColors(from: string, to: string, ratio: number): string {
   const target = parseColor(to);
   return formatColor(
-    parseColor(from).map((channel, index) => interpolate(channel, target[index], ratio)),
+    parseColor(from).map((channel, index) => interpolateValue(channel, target[index], ratio)),
   );
 }
 
@@ -36,13 +36,13 @@ export function multiplyColors(color: string, filter: string): string {
 }
 
 /** Returns `color` in direct light: brighter and warmer. */
-export function lighten(color: string, amount = 0.25): string {
+export function lightenColor(color: string, amount = 0.25): string {
   const brighter = formatColor(parseColor(color).map((channel) => channel * (1 + amount * 0.7)));
   return mixColors(brighter, HIGHLIGHT_COLOR, amount * 0.4);
 }
 
 /** Returns `color` in shadow: darker and cooler. */
-export function darken(color: string, amount = 0.25): string {
+export function darkenColor(color: string, amount = 0.25): string {
   return multiplyColors(color, mixColors('#ffffff', SHADOW_COLOR, amount));
 }
 

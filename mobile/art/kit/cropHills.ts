@@ -1,12 +1,12 @@
 import { SCENE_WIDTH } from '@/domain/sceneLayout';
 
-import { type Canvas, getLightSign, getScale, markSurface, paint } from './canvas';
-import { darken, lighten, mixColors } from './color';
+import { type Canvas, getLightSign, getScale, markSurface, paintLayer } from './canvas';
+import { darkenColor, lightenColor, mixColors } from './color';
 import {
-  interpolate,
+  interpolateValue,
   movePoints,
   type Pair,
-  repeat,
+  createSequence,
   samplePath,
   traceLine,
   tracePolygon,
@@ -45,7 +45,7 @@ function getCrestY([summitX, summitY, height]: CropHill, x: number): number {
 /** Returns the line that falls from the crest at `x`, curving away from the summit. */
 function sampleRow(hill: CropHill, x: number): Pair[] {
   const drift = (x - hill[0]) * 0.85 + (hill[0] < SCENE_WIDTH / 2 ? 70 : -70);
-  return repeat(20, (_, ratio) => [
+  return createSequence(20, (_, ratio) => [
     x + drift * Math.sin(ratio * 1.5),
     getCrestY(hill, x) + HILL_DEPTH * ratio ** 1.35,
   ]);
@@ -58,7 +58,7 @@ function drawRow(canvas: Canvas, row: Pair[], plot: Plot, scale: number): Markup
   const highlight = traceLine(movePoints(row, sign * 0.7, -1.1));
   switch (crop) {
     case 'furrows':
-      return drawStroke(line, darken(soilColor, 0.3), canvas.random.between(1.6, 3.6), 0.13);
+      return drawStroke(line, darkenColor(soilColor, 0.3), canvas.random.between(1.6, 3.6), 0.13);
     case 'sunflowers':
       return [
         drawStroke(line, leafColor, 8 * scale),
@@ -72,12 +72,12 @@ function drawRow(canvas: Canvas, row: Pair[], plot: Plot, scale: number): Markup
           const radius = canvas.random.between(2.9, 4.2) * scale;
           const centerX = x + canvas.random.between(-0.8, 0.8);
           return [
-            drawCircle(centerX, y, radius, darken(leafColor, 0.14)),
+            drawCircle(centerX, y, radius, darkenColor(leafColor, 0.14)),
             drawCircle(
               centerX + sign * 0.7,
               y - 0.9,
               radius * 0.72,
-              lighten(leafColor, canvas.random.between(0, 0.2)),
+              lightenColor(leafColor, canvas.random.between(0, 0.2)),
             ),
           ];
         }),
@@ -103,8 +103,8 @@ function drawRow(canvas: Canvas, row: Pair[], plot: Plot, scale: number): Markup
 function drawPlot(canvas: Canvas, hill: CropHill, plot: Plot): Markup {
   const [crop, fromX, toX, soilColor] = plot;
   const scale = getScale(canvas, hill[1] + 40);
-  const crest = repeat(16, (_, ratio): Pair => {
-    const x = interpolate(fromX, toX, ratio);
+  const crest = createSequence(16, (_, ratio): Pair => {
+    const x = interpolateValue(fromX, toX, ratio);
     return [x, getCrestY(hill, x)];
   });
   const outline = [...sampleRow(hill, fromX).reverse(), ...crest, ...sampleRow(hill, toX)];
@@ -112,10 +112,10 @@ function drawPlot(canvas: Canvas, hill: CropHill, plot: Plot): Markup {
   return [
     drawPolygon(
       outline,
-      createGradient([lighten(soilColor, 0.18), soilColor, darken(soilColor, 0.14)]),
+      createGradient([lightenColor(soilColor, 0.18), soilColor, darkenColor(soilColor, 0.14)]),
     ),
-    repeat((toX - fromX) / (ROW_SPACINGS[crop] * scale), (_, ratio) =>
-      drawRow(canvas, sampleRow(hill, interpolate(fromX + 3, toX - 3, ratio)), plot, scale),
+    createSequence((toX - fromX) / (ROW_SPACINGS[crop] * scale), (_, ratio) =>
+      drawRow(canvas, sampleRow(hill, interpolateValue(fromX + 3, toX - 3, ratio)), plot, scale),
     ),
   ];
 }
@@ -124,29 +124,31 @@ function drawPlot(canvas: Canvas, hill: CropHill, plot: Plot): Markup {
 export function paintCropHill(canvas: Canvas, hill: CropHill): void {
   const [summitX, summitY, height, color, ...plots] = hill;
   const sign = getLightSign(canvas);
-  const crest = repeat(40, (_, ratio): Pair => {
-    const x = interpolate(-200, SCENE_WIDTH + 200, ratio);
+  const crest = createSequence(40, (_, ratio): Pair => {
+    const x = interpolateValue(-200, SCENE_WIDTH + 200, ratio);
     return [x, getCrestY(hill, x)];
   });
   const bottomY = summitY + height + HILL_DEPTH;
   const outline: Pair[] = [...crest, [SCENE_WIDTH + 200, bottomY], [-200, bottomY]];
   const shade = `M${summitX - sign * 30} ${summitY - 4}q${-sign * 110} ${height * 0.5} ${-sign * 60} ${height * 0.9}t${-sign * 40} ${HILL_DEPTH}h${-sign * 500}V${summitY - 4}Z`;
   markSurface(canvas, 'land', outline);
-  paint(canvas, 'ground', [
-    repeat(12, (index) => drawStroke(traceLine(crest), canvas.hazeColor, (index + 1) * 5, 0.028)),
+  paintLayer(canvas, 'ground', [
+    createSequence(12, (index) =>
+      drawStroke(traceLine(crest), canvas.hazeColor, (index + 1) * 5, 0.028),
+    ),
     drawPolygon(
       outline,
       createGradient([
-        [0, lighten(color, 0.24)],
+        [0, lightenColor(color, 0.24)],
         [0.2, color],
         [0.62, mixColors(color, canvas.shadowColor, 0.36)],
       ]),
     ),
-    drawStroke(traceLine(crest), lighten(color, 0.5), 1.3, 0.7),
+    drawStroke(traceLine(crest), lightenColor(color, 0.5), 1.3, 0.7),
     plots.map((plot) => drawPlot(canvas, hill, plot)),
     drawClipped(tracePolygon(outline), [
       drawPath(shade, canvas.shadowColor, Math.min(height / 450, 0.2)),
-      drawSoftEllipse(summitX + sign * 70, summitY + 14, 190, 60, lighten(color, 0.6), 0.4),
+      drawSoftEllipse(summitX + sign * 70, summitY + 14, 190, 60, lightenColor(color, 0.6), 0.4),
     ]),
   ]);
 }
@@ -167,8 +169,8 @@ export const HAY_BALE: Species = {
   height: 9,
   hasShadow: true,
   draw: (_, color) => [
-    drawStroke('M-4 -4.4L2 -4.2', darken(color, 0.32), 8.2),
-    drawCircle(2, -4.2, 4.2, lighten(color, 0.2)),
-    drawStroke('M2 -4.2a1 1 0 0 1 1.4 1a2.3 2.3 0 1 1 .6 -2.6', darken(color, 0.3), 0.5),
+    drawStroke('M-4 -4.4L2 -4.2', darkenColor(color, 0.32), 8.2),
+    drawCircle(2, -4.2, 4.2, lightenColor(color, 0.2)),
+    drawStroke('M2 -4.2a1 1 0 0 1 1.4 1a2.3 2.3 0 1 1 .6 -2.6', darkenColor(color, 0.3), 0.5),
   ],
 };

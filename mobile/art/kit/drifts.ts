@@ -1,5 +1,5 @@
-import { type Canvas, paint } from './canvas';
-import { repeat } from './geometry';
+import { type Canvas, paintLayer } from './canvas';
+import { createSequence } from './geometry';
 import { createGradient, drawAt, drawClipped, drawPath, drawStroke } from './svg';
 
 export type DriftColors = { crest: string; lit: string; shade: string };
@@ -15,11 +15,11 @@ export function paintDrift(canvas: Canvas, drift: number[], colors: DriftColors)
   const rightCurve = `C${half * 0.3} ${height * 0.04} ${half * 0.6} ${height * 0.6} ${half * 1.3} ${height}`;
   const outline = `${leftFlank}${rightCurve}L${half * 0.5} ${height * 1.2}H${-half * 0.5}Z`;
   const ridge = `C${-sway * 0.7} ${height * 0.22} ${sway * 1.2} ${height * 0.32} ${sway} ${height * 0.56}S${-sway * 1.2} ${height * 0.9} ${-sway * 1.6} ${height * 1.3}`;
-  const ripples = repeat(height / 6, (_, ratio) => {
+  const ripples = createSequence(height / 6, (_, ratio) => {
     const startX = half * canvas.random.between(0.05, 0.4);
     return `M${startX} ${height * (0.3 + ratio * 0.8)}q${half * 0.12} -1 ${half * 0.2} -5t${half * 0.22} -5`;
   });
-  paint(
+  paintLayer(
     canvas,
     'ground',
     drawAt(x, y, [

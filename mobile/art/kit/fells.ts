@@ -1,11 +1,11 @@
-import { type Canvas, getLightSign, markSurface, paint } from './canvas';
-import { darken, lighten, mixColors } from './color';
+import { type Canvas, getLightSign, markSurface, paintLayer } from './canvas';
+import { darkenColor, lightenColor, mixColors } from './color';
 import {
   getBounds,
-  interpolate,
+  interpolateValue,
   type Pair,
   parsePoints,
-  repeat,
+  createSequence,
   traceLine,
   tracePolygon,
 } from './geometry';
@@ -37,7 +37,7 @@ function sampleSpur(random: Random, [x, y]: Pair, baseY: number, slant: number):
   const height = baseY - y;
   return roughenLine(
     random,
-    repeat(6, (index, ratio) => [
+    createSequence(6, (index, ratio) => [
       x +
         slant * height * ratio ** 1.3 +
         (index % 2 === 0 ? 1 : -1) * random.between(0.02, 0.08) * height * Math.min(index, 1),
@@ -75,13 +75,13 @@ export function paintFell(
   const outline: Pair[] = [...ridge, [x + width + 30, baseY], [x - 30, baseY]];
   const getSlant = (pointX: number): number => ((pointX - summit[0]) / width) * 2.2;
   const shadedX = sign > 0 ? x - 30 : x + width + 30;
-  const lightColor = mixColors(lighten(colors[1], 0.6), canvas.hazeColor, 0.2);
+  const lightColor = mixColors(lightenColor(colors[1], 0.6), canvas.hazeColor, 0.2);
 
   const gullies = ridge
     .filter((_, index) => index % 3 === 1)
     .map(([topX, topY]): Markup => {
       const top: Pair = [topX, topY + random.between(0, 10)];
-      const endY = interpolate(top[1], baseY, random.between(0.6, 1));
+      const endY = interpolateValue(top[1], baseY, random.between(0.6, 1));
       const spur = sampleSpur(random, top, endY, getSlant(topX));
       const drawFace = (side: number, color: string, opacity: number): Markup =>
         drawPolygon(
@@ -112,7 +112,7 @@ export function paintFell(
     'blocked',
     ridge.map(([pointX, pointY]) => [pointX, Math.min(pointY, y + height * 0.88)]),
   );
-  paint(canvas, 'ground', [
+  paintLayer(canvas, 'ground', [
     drawPolygon(
       outline,
       createGradient([
@@ -127,7 +127,7 @@ export function paintFell(
       snowPatches,
       drawPolygon(
         [...sampleSpur(random, summit, baseY, -sign * 0.12), [shadedX, baseY], [shadedX, y]],
-        createFadingFill(darken(shadowColor, 0.1)),
+        createFadingFill(darkenColor(shadowColor, 0.1)),
         0.42,
       ),
       drawStroke(

@@ -4,7 +4,7 @@ import type { Rect } from '@/domain/journey';
 
 export type Pair = [x: number, y: number];
 
-export function interpolate(from: number, to: number, ratio: number): number {
+export function interpolateValue(from: number, to: number, ratio: number): number {
   return from + (to - from) * ratio;
 }
 
@@ -14,7 +14,7 @@ export function getRatio(value: number, from: number, to: number): number {
 }
 
 /** Returns `count` items. `ratio` runs from 0 for the first to 1 for the last. */
-export function repeat<Item>(
+export function createSequence<Item>(
   count: number,
   create: (index: number, ratio: number) => Item,
 ): Item[] {
@@ -54,8 +54,8 @@ export function smoothPoints(points: Pair[], isClosed = false, passCount = 4): P
   const cut = (isClosed ? points : points.slice(0, -1)).flatMap(([x, y], index) => {
     const [nextX, nextY] = points[(index + 1) % points.length];
     return [0.25, 0.75].map((ratio): Pair => [
-      interpolate(x, nextX, ratio),
-      interpolate(y, nextY, ratio),
+      interpolateValue(x, nextX, ratio),
+      interpolateValue(y, nextY, ratio),
     ]);
   });
   const result = isClosed ? cut : [points[0], ...cut, points[points.length - 1]];
@@ -66,7 +66,7 @@ export function smoothPoints(points: Pair[], isClosed = false, passCount = 4): P
 export function samplePath(pathData: string, spacing: number): Pair[] {
   const path = new svgPathProperties(pathData);
   const length = path.getTotalLength();
-  return repeat(length / spacing + 2, (_, ratio) => {
+  return createSequence(length / spacing + 2, (_, ratio) => {
     const { x, y } = path.getPointAtLength(length * ratio);
     return [x, y];
   });
@@ -115,7 +115,10 @@ export function isInsidePolygon([x, y]: Pair, polygon: Pair[]): boolean {
   let isInside = false;
   polygon.forEach(([startX, startY], index) => {
     const [endX, endY] = polygon[(index + 1) % polygon.length];
-    if (startY > y !== endY > y && x < interpolate(startX, endX, (y - startY) / (endY - startY))) {
+    if (
+      startY > y !== endY > y &&
+      x < interpolateValue(startX, endX, (y - startY) / (endY - startY))
+    ) {
       isInside = !isInside;
     }
   });

@@ -1,8 +1,15 @@
 import { SCENE_WIDTH } from '@/domain/sceneLayout';
 
-import { type Canvas, getLightSign, getScale, markSurface, paint } from './canvas';
-import { darken, lighten, mixColors, sampleColors } from './color';
-import { getBounds, interpolate, type Pair, repeat, traceLine, tracePolygon } from './geometry';
+import { type Canvas, getLightSign, getScale, markSurface, paintLayer } from './canvas';
+import { darkenColor, lightenColor, mixColors, sampleColors } from './color';
+import {
+  getBounds,
+  interpolateValue,
+  type Pair,
+  createSequence,
+  traceLine,
+  tracePolygon,
+} from './geometry';
 import { createNoise } from './random';
 import {
   createGradient,
@@ -19,8 +26,8 @@ import {
 export type Hill = { y: number; depth: number; color: string; getCrestY: (x: number) => number };
 
 function sampleCrest(hill: Hill, fromX: number, toX: number, offsetY = 0): Pair[] {
-  return repeat(48, (_, ratio) => {
-    const x = interpolate(fromX, toX, ratio);
+  return createSequence(48, (_, ratio) => {
+    const x = interpolateValue(fromX, toX, ratio);
     return [x, hill.getCrestY(x) + offsetY];
   });
 }
@@ -29,13 +36,13 @@ function sampleCrest(hill: Hill, fromX: number, toX: number, offsetY = 0): Pair[
 export function drawMottling(canvas: Canvas, outline: Pair[], color: string): Markup {
   const { random } = canvas;
   const { x, y, width, height } = getBounds(outline);
-  const patches = repeat((width * height) / 4200, (index) =>
+  const patches = createSequence((width * height) / 4200, (index) =>
     drawSoftEllipse(
       x + random.between(0, width),
       y + random.between(0, height),
       random.between(35, 95),
       random.between(8, 22),
-      index % 2 === 0 ? lighten(color, 0.3) : mixColors(color, canvas.shadowColor, 0.3),
+      index % 2 === 0 ? lightenColor(color, 0.3) : mixColors(color, canvas.shadowColor, 0.3),
       0.45,
     ),
   );
@@ -51,17 +58,17 @@ export function paintHill(
   const bottomY = hill.y + hill.depth + 90;
   const outline: Pair[] = [...crest, [SCENE_WIDTH + 20, bottomY], [-20, bottomY]];
   markSurface(canvas, 'land', outline);
-  paint(canvas, 'ground', [
+  paintLayer(canvas, 'ground', [
     drawPolygon(
       outline,
       createGradient([
-        [0, lighten(hill.color, 0.2)],
+        [0, lightenColor(hill.color, 0.2)],
         [0.3, hill.color],
         [0.72, footColor],
       ]),
     ),
     drawMottling(canvas, outline, hill.color),
-    drawStroke(traceLine(crest), lighten(hill.color, 0.45), 1.1, 0.55),
+    drawStroke(traceLine(crest), lightenColor(hill.color, 0.45), 1.1, 0.55),
   ]);
 }
 
@@ -81,8 +88,8 @@ export type HillsOptions = {
 /** Paints overlapping hills from far to near, which slope to alternate sides. */
 export function paintHills(canvas: Canvas, options: HillsOptions): void {
   const { range, count, colors, amplitude = 22, valleyMist = 0, decorate } = options;
-  const getY = (index: number): number => interpolate(...range, (index / count) ** 1.15);
-  repeat(count, (index, ratio) => {
+  const getY = (index: number): number => interpolateValue(...range, (index / count) ** 1.15);
+  createSequence(count, (index, ratio) => {
     const y = getY(index);
     const getNoise = createNoise(canvas.random, 400);
     const slope = (index % 2 === 0 ? 1 : -1) * canvas.random.between(0.9, 1.7);
@@ -109,7 +116,7 @@ function drawHedge(canvas: Canvas, line: Pair[], color: string): Markup {
     radius: canvas.random.between(1.6, 3.1) * getScale(canvas, y),
   }));
   return [
-    bushes.map(({ x, y, radius }) => drawCircle(x, y, radius, darken(color, 0.2))),
+    bushes.map(({ x, y, radius }) => drawCircle(x, y, radius, darkenColor(color, 0.2))),
     bushes.map(({ x, y, radius }) =>
       drawCircle(x + getLightSign(canvas) * 0.5, y - 1, radius * 0.65, color),
     ),
@@ -124,13 +131,16 @@ export function paintFields(canvas: Canvas, hill: Hill, options: FieldOptions): 
   const { random } = canvas;
   const skew = random.pick([-1, 1]) * random.between(0.35, 0.8);
   const rowDepth = Math.min(hill.depth * 0.42, 44);
-  const project = (x: number, depth: number): Pair => [
+  const projectPoint = (x: number, depth: number): Pair => [
     x + depth * (skew + (x / SCENE_WIDTH - 0.5) * 0.9) * (1 - depth / 400),
     hill.getCrestY(x) + depth,
   ];
   const sampleEdge = (startX: number, startDepth: number, endX: number, endDepth: number): Pair[] =>
-    repeat(20, (_, ratio) =>
-      project(interpolate(startX, endX, ratio), interpolate(startDepth, endDepth, ratio)),
+    createSequence(20, (_, ratio) =>
+      projectPoint(
+        interpolateValue(startX, endX, ratio),
+        interpolateValue(startDepth, endDepth, ratio),
+      ),
     );
 
   const hedges: Pair[][] = [];
@@ -138,11 +148,11 @@ export function paintFields(canvas: Canvas, hill: Hill, options: FieldOptions): 
   const columnWidth = (toX - fromX) / columnCount;
   for (const top of [0, rowDepth]) {
     const bottom = top + rowDepth;
-    repeat(columnCount, (column) => {
+    createSequence(columnCount, (column) => {
       if (top > 0 && random.chance(0.25)) return;
       const left = fromX + column * columnWidth;
       const right = left + columnWidth;
-      const [centreX, centreY] = project((left + right) / 2, top + rowDepth / 2);
+      const [centreX, centreY] = projectPoint((left + right) / 2, top + rowDepth / 2);
       if (canvas.landmarks.some(([x, y]) => Math.hypot(x - centreX, y + 25 - centreY) < 66)) return;
       const color = mixColors(hill.color, random.pick(colors), 0.72);
       const edges = [
@@ -152,28 +162,28 @@ export function paintFields(canvas: Canvas, hill: Hill, options: FieldOptions): 
         sampleEdge(left, bottom, left, top),
       ];
       const furrows = random.chance(0.5)
-        ? repeat(11, (_, ratio) =>
+        ? createSequence(11, (_, ratio) =>
             sampleEdge(
-              interpolate(left, right, ratio),
+              interpolateValue(left, right, ratio),
               top,
-              interpolate(left, right, ratio),
+              interpolateValue(left, right, ratio),
               bottom,
             ),
           )
-        : repeat(8, (_, ratio) =>
+        : createSequence(8, (_, ratio) =>
             sampleEdge(
               left,
-              interpolate(top, bottom, ratio),
+              interpolateValue(top, bottom, ratio),
               right,
-              interpolate(top, bottom, ratio),
+              interpolateValue(top, bottom, ratio),
             ),
           );
       markSurface(canvas, 'field', edges.flat());
-      paint(canvas, 'ground', [
-        drawPolygon(edges.flat(), createGradient([lighten(color, 0.1), color])),
+      paintLayer(canvas, 'ground', [
+        drawPolygon(edges.flat(), createGradient([lightenColor(color, 0.1), color])),
         drawStroke(
           furrows.map(traceLine).join(''),
-          darken(color, 0.3),
+          darkenColor(color, 0.3),
           1.2,
           random.pick([0.12, 0.3, 0.4]),
         ),
@@ -183,7 +193,7 @@ export function paintFields(canvas: Canvas, hill: Hill, options: FieldOptions): 
   }
   if (hedgeColor) {
     const color = mixColors(hedgeColor, hill.color, 0.3);
-    paint(
+    paintLayer(
       canvas,
       'ground',
       hedges.map((line) => drawHedge(canvas, line, color)),
@@ -200,7 +210,7 @@ export function paintTreeline(
   height = 10,
 ): void {
   const getNoise = createNoise(canvas.random, 150);
-  const trees = repeat(130, (_, ratio) => {
+  const trees = createSequence(130, (_, ratio) => {
     const x = ratio * SCENE_WIDTH;
     const y = hill.getCrestY(x) + 2;
     const size = height * (getNoise(x, 0) + 0.55) * canvas.random.between(0.7, 1.2);
@@ -209,5 +219,5 @@ export function paintTreeline(
       ? drawCircle(x, y - size * 0.35, size * 0.45, color)
       : drawPath(`M${x - size * 0.28} ${y}L${x} ${y - size}L${x + size * 0.28} ${y}Z`, color);
   });
-  paint(canvas, 'ground', trees);
+  paintLayer(canvas, 'ground', trees);
 }

@@ -1,6 +1,13 @@
-import { type Canvas, getLightSign, paint } from './canvas';
-import { lighten, mixColors } from './color';
-import { getBounds, movePoints, type Pair, repeat, smoothPoints, tracePolygon } from './geometry';
+import { type Canvas, getLightSign, paintLayer } from './canvas';
+import { lightenColor, mixColors } from './color';
+import {
+  getBounds,
+  movePoints,
+  type Pair,
+  createSequence,
+  smoothPoints,
+  tracePolygon,
+} from './geometry';
 import { createGradient, drawClipped, drawPolygon } from './svg';
 
 export type MountainOptions = {
@@ -20,7 +27,7 @@ export function paintMountains(canvas: Canvas, options: MountainOptions): void {
     peaks,
     baseY,
     color,
-    litColor = lighten(color, 0.3),
+    litColor = lightenColor(color, 0.3),
     footColor = canvas.hazeColor,
     snowColor,
   } = options;
@@ -28,30 +35,30 @@ export function paintMountains(canvas: Canvas, options: MountainOptions): void {
   for (const [x, y, halfWidth] of peaks) {
     const height = baseY - y;
     const litWidth = halfWidth * getLightSign(canvas);
-    const descend = (spread: number, roughness: number): Pair[] =>
-      repeat(10, (_, ratio) => [
+    const traceDescent = (spread: number, roughness: number): Pair[] =>
+      createSequence(10, (_, ratio) => [
         x +
           spread * ratio ** 1.15 +
           random.between(-1, 1) * halfWidth * roughness * Math.min(ratio * 3, 1),
         y + height * ratio,
       ]);
-    const litEdge = descend(litWidth, 0.05);
-    const outline = [...descend(-litWidth, 0.05).reverse(), ...litEdge];
-    const litFace = [...descend(-litWidth * 0.12, 0.09).reverse(), ...litEdge];
+    const litEdge = traceDescent(litWidth, 0.05);
+    const outline = [...traceDescent(-litWidth, 0.05).reverse(), ...litEdge];
+    const litFace = [...traceDescent(-litWidth * 0.12, 0.09).reverse(), ...litEdge];
     const gullies = [0.25, 0.5, -0.5].map((spread) => {
-      const line = descend(litWidth * spread * 1.3, 0.04).slice(3);
+      const line = traceDescent(litWidth * spread * 1.3, 0.04).slice(3);
       const otherSide = line.map(([lineX, lineY], index): Pair => [
         lineX + litWidth * index * 0.025,
         lineY,
       ]);
       return drawPolygon([...line, ...otherSide.reverse()], spread > 0 ? color : litColor, 0.4);
     });
-    const snowLine = repeat(19, (index, ratio): Pair => [
+    const snowLine = createSequence(19, (index, ratio): Pair => [
       x + (ratio - 0.5) * halfWidth * 1.3,
       y + height * (random.between(0.22, 0.32) + (index % 2) * 0.11),
     ]);
     const snow: Pair[] = [[x - halfWidth, y], ...snowLine, [x + halfWidth, y]];
-    paint(canvas, 'ground', [
+    paintLayer(canvas, 'ground', [
       drawPolygon(outline, color),
       drawPolygon(litFace, litColor),
       drawClipped(tracePolygon(outline), [
@@ -87,7 +94,7 @@ export function paintRidge(canvas: Canvas, crest: Pair[], color: string, depth =
     bounds.x,
     bottomY,
   );
-  paint(
+  paintLayer(
     canvas,
     'ground',
     drawPolygon([...line, ...base], createGradient([color, canvas.hazeColor])),

@@ -1,5 +1,5 @@
-import { darken, lighten, toEmissive } from './color';
-import { repeat } from './geometry';
+import { darkenColor, lightenColor, toEmissive } from './color';
+import { createSequence } from './geometry';
 import type { Species } from './scatter';
 import { drawAt, drawCircle, drawEllipse, drawGlow, drawPath, drawStroke } from './svg';
 
@@ -11,7 +11,7 @@ function definePlant(width: number, height: number, draw: Species['draw']): Spec
 
 export const GRASS = definePlant(8, 6, (random, color) =>
   drawPath(
-    repeat(4, (_, ratio) => {
+    createSequence(4, (_, ratio) => {
       const lean = (ratio - 0.5) * 7;
       return `M${lean * 0.4 - 0.6} 0q0 -3 ${lean} ${-random.between(4, 7.5)}Q${lean * 0.5 + 0.6} -3 ${lean * 0.4 + 0.6} 0Z`;
     }).join(''),
@@ -20,26 +20,26 @@ export const GRASS = definePlant(8, 6, (random, color) =>
 );
 
 export const FLOWERS = definePlant(10, 5, (random, color) =>
-  repeat(4, () =>
+  createSequence(4, () =>
     drawCircle(random.between(-6, 6), random.between(-5, 0), random.between(0.7, 1.3), color),
   ),
 );
 
 /** Foxglove, lupin or lavender. */
 export const FLOWER_SPIKES = definePlant(12, 22, (random, color) =>
-  repeat(3, (index) =>
+  createSequence(3, (index) =>
     drawAt(
       (index - 1) * 3,
       0,
       [
         drawStroke('M0 0V-18M0 -1l-3 -4M0 -1l3 -4', STEM_COLOR, 0.9),
-        repeat(7, (floret, ratio) =>
+        createSequence(7, (floret, ratio) =>
           drawEllipse(
             (floret % 2 ? 1 : -1) * (1.1 - ratio),
             -8 - ratio * 13,
             2 - ratio,
             1.5,
-            lighten(color, ratio * 0.15),
+            lightenColor(color, ratio * 0.15),
           ),
         ),
       ],
@@ -50,8 +50,8 @@ export const FLOWER_SPIKES = definePlant(12, 22, (random, color) =>
 
 export const FERN = definePlant(28, 18, (random, color) =>
   [-68, 66, -38, 36, -4].map((rotation, index) => {
-    const tone = index < 2 ? darken(color, 0.2) : lighten(color, rotation > 0 ? 0.18 : 0);
-    const leaflets = repeat(7, (_, ratio) => {
+    const tone = index < 2 ? darkenColor(color, 0.2) : lightenColor(color, rotation > 0 ? 0.18 : 0);
+    const leaflets = createSequence(7, (_, ratio) => {
       const reach = 4 * (1 - ratio * 0.8);
       const y = -4 - ratio * 13;
       return `M0 ${y + 1.2}L${-reach} ${y - 1.6}L0 ${y - 1.4}L${reach} ${y - 1.6}Z`;
@@ -64,7 +64,7 @@ export const FERN = definePlant(28, 18, (random, color) =>
 );
 
 export const REEDS = definePlant(12, 18, (random, color) =>
-  repeat(5, (index, ratio) => {
+  createSequence(5, (index, ratio) => {
     const tipX = (ratio - 0.5) * 12;
     const tipY = -random.between(10, 18);
     return [

@@ -1,6 +1,6 @@
-import { type Canvas, getScale, place } from './canvas';
-import { darken, lighten, toEmissive } from './color';
-import { type Pair, repeat, samplePath, smoothPoints, traceLine } from './geometry';
+import { type Canvas, getScale, placeSprite } from './canvas';
+import { darkenColor, lightenColor, toEmissive } from './color';
+import { type Pair, createSequence, samplePath, smoothPoints, traceLine } from './geometry';
 import {
   drawAt,
   drawCircle,
@@ -36,7 +36,7 @@ export function drawLampPost(color = '#ffd27a'): Markup {
 
 /** Returns smoke or steam that rises `height` units from the origin. */
 export function drawSmoke(height: number, color = '#ffffff', opacity = 0.5): Markup {
-  return repeat(9, (_, ratio) =>
+  return createSequence(9, (_, ratio) =>
     drawCircle(
       Math.sin(ratio * 5) * height * 0.07 - ratio * height * 0.2,
       -ratio * height,
@@ -50,12 +50,12 @@ export function drawSmoke(height: number, color = '#ffffff', opacity = 0.5): Mar
 export function placeStoneWall(canvas: Canvas, line: Pair[], color: string): void {
   const { random } = canvas;
   for (const [x, y] of samplePath(traceLine(smoothPoints(line)), 3.6)) {
-    const tone = darken(color, random.between(0, 0.2));
+    const tone = darkenColor(color, random.between(0, 0.2));
     const stones = [
-      drawRect(-2.6, -4, 5.2, 4.4, darken(tone, 0.3)),
-      drawEllipse(0, -4.2, 2.6, random.between(1.3, 2), lighten(tone, 0.1)),
+      drawRect(-2.6, -4, 5.2, 4.4, darkenColor(tone, 0.3)),
+      drawEllipse(0, -4.2, 2.6, random.between(1.3, 2), lightenColor(tone, 0.1)),
     ];
-    place(canvas, x, y, stones, { scale: getScale(canvas, y), shadowWidth: 5 });
+    placeSprite(canvas, x, y, stones, { scale: getScale(canvas, y), shadowWidth: 5 });
   }
 }
 
@@ -66,9 +66,9 @@ export function placeFence(canvas: Canvas, line: Pair[], color: string): void {
     const rail = `l${nextX - x} ${nextY - y}`;
     const markup = [
       drawStroke(`M0 -3${rail}M0 -6.4${rail}`, color, 0.9),
-      drawStroke('M0 0V-8', darken(color, 0.2), 1.5),
+      drawStroke('M0 0V-8', darkenColor(color, 0.2), 1.5),
     ];
     // The flip cancels the mirroring of sprites, because the rails are in scene coordinates.
-    place(canvas, x, y, markup, { isFlipped: canvas.lightSide === 'left' });
+    placeSprite(canvas, x, y, markup, { isFlipped: canvas.lightSide === 'left' });
   });
 }

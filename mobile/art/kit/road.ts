@@ -1,13 +1,13 @@
-import { type Canvas, getNearness, markSurface, paint } from './canvas';
-import { darken, lighten, sampleColors } from './color';
+import { type Canvas, getNearness, markSurface, paintLayer } from './canvas';
+import { darkenColor, lightenColor, sampleColors } from './color';
 import {
   findNearestIndex,
   getRibbon,
-  interpolate,
+  interpolateValue,
   movePoints,
   offsetLine,
   type Pair,
-  repeat,
+  createSequence,
   traceLine,
 } from './geometry';
 import { createNoise } from './random';
@@ -45,7 +45,12 @@ function drawTexture(
     const right = getLane(0.46);
     return getLane(-0.46).map((left, index) =>
       index % 2 === 0
-        ? drawStroke(traceLine([left, right[index]]), darken(getColor(left[1]), 0.35), 1.2, 0.6)
+        ? drawStroke(
+            traceLine([left, right[index]]),
+            darkenColor(getColor(left[1]), 0.35),
+            1.2,
+            0.6,
+          )
         : '',
     );
   }
@@ -53,7 +58,9 @@ function drawTexture(
   return [-0.28, 0, 0.28].flatMap(getLane).map(([x, y]) => {
     if (!random.chance(isPaved ? 0.55 : 0.13)) return '';
     const radius = isPaved ? random.between(1.4, 2.3) : random.between(0.6, 1.5);
-    const color = random.chance(0.65) ? darken(getColor(y), 0.2) : lighten(getColor(y), 0.25);
+    const color = random.chance(0.65)
+      ? darkenColor(getColor(y), 0.2)
+      : lightenColor(getColor(y), 0.25);
     return drawEllipse(
       x + random.between(-1, 1),
       y + random.between(-1, 1),
@@ -72,11 +79,11 @@ export function paintRoad(
   const { road } = canvas;
   const getNoise = createNoise(canvas.random, 45);
   const getWidth = ([x, y]: Pair): number =>
-    interpolate(...widths, getNearness(canvas, y)) + getNoise(x, y) * 0.7;
+    interpolateValue(...widths, getNearness(canvas, y)) + getNoise(x, y) * 0.7;
   const [start, end] = [road[0], road[road.length - 1]];
   const getColor = (y: number): string => sampleColors(colors, (y - end[1]) / (start[1] - end[1]));
   const outline = getRibbon(road, getWidth);
-  paint(canvas, 'road', [
+  paintLayer(canvas, 'road', [
     drawPolygon(
       getRibbon(road, (point) => getWidth(point) + 6),
       colors[0],
@@ -110,11 +117,11 @@ export function paintBridge(
     .slice(Math.min(...indexes), Math.max(...indexes) + 1)
     .sort(([firstX], [secondX]) => firstX - secondX);
   const nearEdge = movePoints(deck, 0, 8);
-  const piers = repeat(
+  const piers = createSequence(
     archCount + 1,
     (_, ratio) => nearEdge[Math.round(ratio * (deck.length - 1))],
   );
-  const arches = repeat(archCount, (index) => {
+  const arches = createSequence(archCount, (index) => {
     const [[leftX, leftY], [rightX, rightY]] = [piers[index], piers[index + 1]];
     const crownY = (leftY + rightY) / 2 + 5;
     const springY = Math.min(crownY + (rightX - leftX) * 0.4, Math.min(leftY, rightY) + height);
@@ -125,12 +132,12 @@ export function paintBridge(
   const face = `${traceLine(nearEdge)}v${height}${arches}h-3Z`;
   const footprint = [...nearEdge, ...movePoints(nearEdge, 0, height + 8).reverse()];
   const drawParapet = (offsetY: number): Markup => [
-    drawStroke(traceLine(movePoints(deck, 0, offsetY + 1.2)), darken(color, 0.35), 2.6),
-    drawStroke(traceLine(movePoints(deck, 0, offsetY)), lighten(color, 0.2), 2.2),
+    drawStroke(traceLine(movePoints(deck, 0, offsetY + 1.2)), darkenColor(color, 0.35), 2.6),
+    drawStroke(traceLine(movePoints(deck, 0, offsetY)), lightenColor(color, 0.2), 2.2),
   ];
   markSurface(canvas, 'blocked', footprint);
   canvas.protectedFrames.push(...piers.map(([x, y]) => ({ x: x - 12, y, width: 24, height })));
-  paint(canvas, 'ground', [
+  paintLayer(canvas, 'ground', [
     drawPolygon(
       footprint,
       createGradient([
@@ -139,11 +146,14 @@ export function paintBridge(
       ]),
     ),
     piers.map(([x, y]) => drawEllipse(x, y + height, 6.5, 1.8, '#ffffff', 0.4)),
-    drawPath(face, createGradient([color, darken(color, 0.22)])),
+    drawPath(face, createGradient([color, darkenColor(color, 0.22)])),
     piers.map(([x, y]) =>
-      drawPath(`M${x - 2} ${y + height}V${y + 9}l2 -3l2 3V${y + height}Z`, lighten(color, 0.15)),
+      drawPath(
+        `M${x - 2} ${y + height}V${y + 9}l2 -3l2 3V${y + height}Z`,
+        lightenColor(color, 0.15),
+      ),
     ),
     drawStroke(traceLine(deck), color, 17),
   ]);
-  paint(canvas, 'road', [drawParapet(-8), drawParapet(8)]);
+  paintLayer(canvas, 'road', [drawParapet(-8), drawParapet(8)]);
 }

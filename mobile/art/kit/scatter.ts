@@ -1,7 +1,7 @@
 import type { Rect, Size } from '@/domain/journey';
 import { SCENE_WIDTH } from '@/domain/sceneLayout';
 
-import { type Canvas, getScale, getSurface, place, type Surface } from './canvas';
+import { type Canvas, getScale, getSurface, placeSprite, type Surface } from './canvas';
 import { getRatio, hasOverlap, isInsidePolygon, type Pair } from './geometry';
 import { createNoise, type Random } from './random';
 import type { Markup } from './svg';
@@ -48,7 +48,7 @@ function isViewBlocked(canvas: Canvas, frame: Rect): boolean {
 }
 
 /** Places `species` in natural clusters that avoid the road, labels and what is already marked. */
-export function scatter(canvas: Canvas, species: Species, options: ScatterOptions): void {
+export function scatterSpecies(canvas: Canvas, species: Species, options: ScatterOptions): void {
   const { colors, within, spacing, coverage = 0.4, clusterSize = 170, edgeBias = 0 } = options;
   const { range = [canvas.horizonY, canvas.height + species.height], surfaces = ['land'] } =
     options;
@@ -77,7 +77,7 @@ export function scatter(canvas: Canvas, species: Species, options: ScatterOption
       if (isHidingWater && !surfaces.includes('water')) continue;
       if (isViewBlocked(canvas, { x: x - width / 2, y: y - height, width, height })) continue;
       const shadowWidth = species.hasShadow ? species.width : 0;
-      place(canvas, x, y, species.draw(random, random.pick(colors)), { scale, shadowWidth });
+      placeSprite(canvas, x, y, species.draw(random, random.pick(colors)), { scale, shadowWidth });
     }
   }
 }
@@ -91,7 +91,7 @@ export function placeEach(
   scale = 1,
 ): void {
   for (const [x, y] of points) {
-    place(canvas, x, y, species.draw(canvas.random, canvas.random.pick(colors)), {
+    placeSprite(canvas, x, y, species.draw(canvas.random, canvas.random.pick(colors)), {
       scale: scale * getScale(canvas, y) * canvas.random.between(0.9, 1.1),
       shadowWidth: species.hasShadow ? species.width : 0,
       size: species,

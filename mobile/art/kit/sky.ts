@@ -1,8 +1,8 @@
 import { SCENE_WIDTH } from '@/domain/sceneLayout';
 
-import { type Canvas, paint } from './canvas';
-import { darken, mixColors } from './color';
-import { interpolate, type Pair, repeat } from './geometry';
+import { type Canvas, paintLayer } from './canvas';
+import { darkenColor, mixColors } from './color';
+import { interpolateValue, type Pair, createSequence } from './geometry';
 import {
   createGradient,
   drawAt,
@@ -18,7 +18,7 @@ import {
 
 /** Fills the canvas; `stops` run from the top edge to the horizon. */
 export function paintSky(canvas: Canvas, stops: GradientStop[]): void {
-  paint(canvas, 'sky', [
+  paintLayer(canvas, 'sky', [
     drawRect(0, 0, SCENE_WIDTH, canvas.height, canvas.hazeColor),
     drawRect(0, 0, SCENE_WIDTH, canvas.horizonY + 20, createGradient(stops)),
   ]);
@@ -31,7 +31,7 @@ export function paintSun(
   radius: number,
   color = '#fff6d8',
 ): void {
-  paint(canvas, 'sky', [
+  paintLayer(canvas, 'sky', [
     drawGlow(x, y, radius * 8, color, 0.6),
     drawCircle(x, y, radius * 1.9, color, 0.12),
     drawCircle(x, y, radius * 1.4, color, 0.2),
@@ -48,7 +48,7 @@ export function paintMoon(
   color = '#fff0c9',
   fullness = 1,
 ): void {
-  const terminatorRadius = Math.abs(interpolate(-0.8, 1, fullness)) * 10;
+  const terminatorRadius = Math.abs(interpolateValue(-0.8, 1, fullness)) * 10;
   const disc = `M0 -10A10 10 0 0 1 0 10A${terminatorRadius} 10 0 0 ${fullness > 0.44 ? 1 : 0} 0 -10Z`;
   const craters = [
     [-3, -3, 2.4],
@@ -57,9 +57,9 @@ export function paintMoon(
     [4, -5, 1],
     [-6.5, 2, 0.8],
   ].map(([craterX, craterY, craterRadius]) =>
-    drawCircle(craterX, craterY, craterRadius, darken(color, 0.1)),
+    drawCircle(craterX, craterY, craterRadius, darkenColor(color, 0.1)),
   );
-  paint(canvas, 'sky', [
+  paintLayer(canvas, 'sky', [
     drawGlow(x, y, radius * 5.5, mixColors(color, canvas.hazeColor, 0.6), 0.5),
     drawCircle(x, y, radius, color, 0.06),
     drawAt(x, y, [drawPath(disc, color), drawClipped(disc, craters)], {
@@ -71,7 +71,7 @@ export function paintMoon(
 
 export function paintStars(canvas: Canvas, count: number, color = '#fff6e6'): void {
   const { random, horizonY } = canvas;
-  const stars = repeat(count, (index) => {
+  const stars = createSequence(count, (index) => {
     const x = random.between(0, SCENE_WIDTH);
     const y = random.between(0, horizonY);
     const opacity = random.between(0.4, 1) * (1 - (y / horizonY) ** 2);
@@ -83,7 +83,7 @@ export function paintStars(canvas: Canvas, count: number, color = '#fff6e6'): vo
         )
       : drawCircle(x, y, random.between(0.3, 0.9), color, opacity);
   });
-  paint(canvas, 'sky', stars);
+  paintLayer(canvas, 'sky', stars);
 }
 
 /** Returns a billowing cloud whose flat, fading base is centred on (`x`, `y`). */
@@ -95,7 +95,7 @@ export function drawCloud(
   color: string,
   opacity = 0.85,
 ): string {
-  const crest = repeat(8, (_, ratio): Pair => [
+  const crest = createSequence(8, (_, ratio): Pair => [
     (ratio - 0.5 + canvas.random.between(-0.03, 0.03)) * width,
     -(Math.sin(ratio * Math.PI) ** 2) * width * canvas.random.between(0.12, 0.21),
   ]);
@@ -126,7 +126,7 @@ export function paintClouds(
   color: string,
   opacity = 0.85,
 ): void {
-  paint(
+  paintLayer(
     canvas,
     'sky',
     clouds.map(([x, y, width]) => drawCloud(canvas, x, y, width, color, opacity)),
@@ -136,7 +136,7 @@ export function paintClouds(
 /** Paints a band of mist over everything else. */
 export function paintMist(canvas: Canvas, y: number, color: string, opacity = 0.35): void {
   const { random } = canvas;
-  const wisps = repeat(5, (_, ratio) =>
+  const wisps = createSequence(5, (_, ratio) =>
     drawSoftEllipse(
       ratio * SCENE_WIDTH,
       y + random.between(-16, 16),
@@ -146,7 +146,7 @@ export function paintMist(canvas: Canvas, y: number, color: string, opacity = 0.
       opacity,
     ),
   );
-  paint(canvas, 'air', wisps);
+  paintLayer(canvas, 'air', wisps);
 }
 
 /** Paints fading shafts of light that fan downwards from (`x`, `y`). */
@@ -163,13 +163,13 @@ export function paintLightRays(
     [0.25, color, 0.2],
     [1, color, 0],
   ]);
-  const rays = repeat(5, (_, ratio) => {
+  const rays = createSequence(5, (_, ratio) => {
     const width = length * canvas.random.between(0.03, 0.09);
     return drawAt(x, y, drawPath(`M0 0L${width} ${length}H0Z`, fill), {
       rotation: rotation + (ratio - 0.5) * 34,
     });
   });
-  paint(canvas, 'air', rays);
+  paintLayer(canvas, 'air', rays);
 }
 
 export function paintBirds(
@@ -181,13 +181,13 @@ export function paintBirds(
 ): void {
   const { random } = canvas;
   const bird = drawStroke('M-5 -1Q-2 -3.4 0 0Q2 -3.4 5 -1', color, 1);
-  const flock = repeat(count, (index) =>
+  const flock = createSequence(count, (index) =>
     drawAt(x + index * 12, y + (index % 2 === 0 ? 1 : -1) * random.between(2, 12), bird, {
       scale: random.between(0.6, 1.1),
       rotation: random.between(-18, 18),
     }),
   );
-  paint(canvas, 'air', flock);
+  paintLayer(canvas, 'air', flock);
 }
 
 /** Paints drifting specks over `range` of y: fireflies, embers or, without a glow, snow. */
@@ -199,7 +199,7 @@ export function paintSpecks(
   glowRadius = 7,
 ): void {
   const { random } = canvas;
-  const specks = repeat(count, () =>
+  const specks = createSequence(count, () =>
     drawAt(
       random.between(0, SCENE_WIDTH),
       random.between(...range),
@@ -207,5 +207,5 @@ export function paintSpecks(
       { scale: random.between(0.5, 1.15) },
     ),
   );
-  paint(canvas, 'air', specks);
+  paintLayer(canvas, 'air', specks);
 }

@@ -1,13 +1,13 @@
 /** Parts for steep scenes, which are painted in elevation from the farthest slope to the nearest. */
-import { type Canvas, getScale, markSurface, paint } from './canvas';
-import { darken, lighten, mixColors } from './color';
+import { type Canvas, getScale, markSurface, paintLayer } from './canvas';
+import { darkenColor, lightenColor, mixColors } from './color';
 import {
   getBounds,
   isInsidePolygon,
   movePoints,
   type Pair,
   parsePoints,
-  repeat,
+  createSequence,
   samplePath,
   smoothPoints,
   traceLine,
@@ -42,8 +42,8 @@ export function sampleCurve(points: string, spacing: number): Pair[] {
 export function sampleArea(random: Random, outline: Pair[], spacing: number): Pair[] {
   const { x, y, width, height } = getBounds(outline);
   const rowHeight = spacing * 0.62;
-  return repeat(height / rowHeight, (row) =>
-    repeat(width / spacing + 1, (column): Pair => [
+  return createSequence(height / rowHeight, (row) =>
+    createSequence(width / spacing + 1, (column): Pair => [
       x + (column + random.between(0, 1)) * spacing,
       y + (row + random.between(0, 1)) * rowHeight,
     ]),
@@ -62,8 +62,11 @@ export function paintSlope(
 ): Pair[] {
   const outline: Pair[] = [...crest, [crest[crest.length - 1][0], bottomY], [crest[0][0], bottomY]];
   markSurface(canvas, 'land', outline);
-  paint(canvas, 'ground', [
-    drawPolygon(outline, createGradient([lighten(topColor, 0.12), topColor, footColor, footColor])),
+  paintLayer(canvas, 'ground', [
+    drawPolygon(
+      outline,
+      createGradient([lightenColor(topColor, 0.12), topColor, footColor, footColor]),
+    ),
     drawMottling(canvas, outline, mixColors(topColor, footColor, 0.4)),
   ]);
   return outline;
@@ -81,7 +84,7 @@ export function paintCanopy(
     const size = radius * getScale(canvas, y) * random.between(0.7, 1.25);
     return drawFoliage(random, x, y, size, size * 0.76, getColor([x, y]));
   });
-  paint(canvas, 'ground', crowns);
+  paintLayer(canvas, 'ground', crowns);
 }
 
 /** Returns overlapping billows of cloud, centred on (`x`, `y`), that fade at their base. */
@@ -108,11 +111,11 @@ export function paintRetainingWall(
   color: string,
 ): void {
   const traceRoad = (offsetY: number): string => traceLine(movePoints(canvas.road, 0, offsetY));
-  paint(canvas, 'road', [
+  paintLayer(canvas, 'road', [
     drawStroke(traceRoad(height + 3), canvas.shadowColor, width + 4, 0.22),
-    drawStroke(traceRoad(height), darken(color, 0.25), width),
+    drawStroke(traceRoad(height), darkenColor(color, 0.25), width),
     drawStroke(traceRoad(height * 0.55), color, width),
-    drawStroke(traceRoad(height + width * 0.3), lighten(color), 1.3, 0.6, '3 4 2 6'),
+    drawStroke(traceRoad(height + width * 0.3), lightenColor(color), 1.3, 0.6, '3 4 2 6'),
   ]);
 }
 
@@ -123,8 +126,8 @@ export function drawWindowGrid(
   rowCount: number,
   color: string,
 ): Markup {
-  return repeat(rowCount, (row) =>
-    repeat(columnCount, (column) =>
+  return createSequence(rowCount, (row) =>
+    createSequence(columnCount, (column) =>
       drawRect(
         x + width * ((column + 0.5) / columnCount - 0.5) - 1.2,
         topY + row * 8,

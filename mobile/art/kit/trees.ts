@@ -1,5 +1,5 @@
-import { darken, lighten } from './color';
-import { interpolate, type Pair, repeat } from './geometry';
+import { darkenColor, lightenColor } from './color';
+import { interpolateValue, type Pair, createSequence } from './geometry';
 import type { Random } from './random';
 import type { Species } from './scatter';
 import { drawAt, drawEllipse, drawPath, drawStroke, type Markup } from './svg';
@@ -15,7 +15,7 @@ function traceScallops(
 ): string {
   const count = Math.round(Math.min(6 + radiusX * 0.45, 18));
   const phase = random.between(0, 1);
-  const points = repeat(count, (index): Pair => {
+  const points = createSequence(count, (index): Pair => {
     const angle = ((index + phase + random.between(-0.2, 0.2)) / count) * 2 * Math.PI;
     const reach = random.between(0.82, 1);
     return [x + Math.cos(angle) * radiusX * reach, y + Math.sin(angle) * radiusY * reach];
@@ -38,14 +38,14 @@ export function drawFoliage(
   color: string,
 ): Markup {
   return [
-    drawPath(traceScallops(random, x, y, radiusX, radiusY), darken(color, 0.3)),
+    drawPath(traceScallops(random, x, y, radiusX, radiusY), darkenColor(color, 0.3)),
     drawPath(
       traceScallops(random, x + radiusX * 0.15, y - radiusY * 0.2, radiusX * 0.8, radiusY * 0.76),
       color,
     ),
     drawPath(
       traceScallops(random, x + radiusX * 0.34, y - radiusY * 0.44, radiusX * 0.46, radiusY * 0.4),
-      lighten(color, 0.24),
+      lightenColor(color, 0.24),
     ),
   ];
 }
@@ -66,30 +66,30 @@ export function drawConifer(
   color: string,
   snowColor?: string,
 ): Markup {
-  const tiers = repeat(tierCount, (_, ratio) => {
-    const half = (width / 2) * interpolate(1, 0.36, ratio) * random.between(0.9, 1.1);
-    const bottom = -height * interpolate(0.1, 0.72, ratio);
-    const top = bottom - height * interpolate(0.42, 0.28, ratio);
-    const flank = (sign: number): string =>
+  const tiers = createSequence(tierCount, (_, ratio) => {
+    const half = (width / 2) * interpolateValue(1, 0.36, ratio) * random.between(0.9, 1.1);
+    const bottom = -height * interpolateValue(0.1, 0.72, ratio);
+    const top = bottom - height * interpolateValue(0.42, 0.28, ratio);
+    const traceFlank = (sign: number): string =>
       `M0 ${top}Q${sign * half * 0.35} ${bottom - height * 0.11} ${sign * half} ${bottom}`;
     return [
       drawPath(
-        `${flank(-1)}l${half * 0.42} -.4l${half * 0.2} 1.8L${half * 0.3} ${bottom + 1}Z`,
-        darken(color, 0.42 - ratio * 0.1),
+        `${traceFlank(-1)}l${half * 0.42} -.4l${half * 0.2} 1.8L${half * 0.3} ${bottom + 1}Z`,
+        darkenColor(color, 0.42 - ratio * 0.1),
       ),
       drawPath(
-        `${flank(1)}l${-half * 0.4} -.4l${-half * 0.2} 1.8L${-half * 0.05} ${bottom - 1}Z`,
-        lighten(color, 0.04 + ratio * 0.22),
+        `${traceFlank(1)}l${-half * 0.4} -.4l${-half * 0.2} 1.8L${-half * 0.05} ${bottom - 1}Z`,
+        lightenColor(color, 0.04 + ratio * 0.22),
       ),
       snowColor
         ? drawPath(
-            `${flank(1)}Q${half * 0.2} ${bottom - 1} 0 ${bottom - 3.5}L${-half * 0.7} ${bottom - 2.5}Z`,
+            `${traceFlank(1)}Q${half * 0.2} ${bottom - 1} 0 ${bottom - 3.5}L${-half * 0.7} ${bottom - 2.5}Z`,
             snowColor,
           )
         : '',
     ];
   });
-  return drawAt(0, 0, [drawTrunk(height * 0.2, 2, darken(BARK_COLOR, 0.3)), tiers], {
+  return drawAt(0, 0, [drawTrunk(height * 0.2, 2, darkenColor(BARK_COLOR, 0.3)), tiers], {
     rotation: random.between(-2, 2),
   });
 }
@@ -103,7 +103,7 @@ export const OAK = defineTree(32, 34, (random, color) => [
   drawTrunk(16, 3),
   drawStroke('M0 -7L-6 -14M0 -8L6 -14', BARK_COLOR, 1.3),
   drawFoliage(random, random.between(-2, 2), -24, 11, 9.5, color),
-  drawFoliage(random, -8, random.between(-18, -15), 8, 6.5, darken(color, 0.08)),
+  drawFoliage(random, -8, random.between(-18, -15), 8, 6.5, darkenColor(color, 0.08)),
   drawFoliage(random, 7.5, random.between(-18, -14), 8.5, 7, color),
 ]);
 
@@ -125,8 +125,8 @@ export const CEDAR = defineTree(20, 62, (random, color) => [
 ]);
 
 export const CYPRESS = defineTree(10, 40, (_, color) => [
-  drawPath('M0 -41C5 -28 7 -8 2.5 0H-2.5C-7 -8 -5 -28 0 -41Z', darken(color, 0.3)),
-  drawPath('M0 -41C5 -28 7 -8 2.5 0L0 -5L1.5 -9L-1 -14L1 -19L-1 -25Z', lighten(color, 0.08)),
+  drawPath('M0 -41C5 -28 7 -8 2.5 0H-2.5C-7 -8 -5 -28 0 -41Z', darkenColor(color, 0.3)),
+  drawPath('M0 -41C5 -28 7 -8 2.5 0L0 -5L1.5 -9L-1 -14L1 -19L-1 -25Z', lightenColor(color, 0.08)),
 ]);
 
 export const UMBRELLA_PINE = defineTree(34, 36, (random, color) => {
@@ -137,7 +137,7 @@ export const UMBRELLA_PINE = defineTree(34, 36, (random, color) => {
       '#6b4636',
       1.8,
     ),
-    drawFoliage(random, lean - 6, -28, 11, 4.5, darken(color, 0.1)),
+    drawFoliage(random, lean - 6, -28, 11, 4.5, darkenColor(color, 0.1)),
     drawFoliage(random, lean + 4, -30, 13, 5.5, color),
   ];
 });
@@ -168,13 +168,13 @@ export const BUSH = defineTree(18, 11, (random, color) => [
 export function createFloweringShrub(leafColor: string): Species {
   return defineTree(16, 10, (random, color) => [
     drawFoliage(random, 0, -4, 8, 4.5, leafColor),
-    repeat(9, (index) =>
+    createSequence(9, (index) =>
       drawEllipse(
         random.between(-6, 6.5),
         random.between(-8, -3),
         1.7,
         1.4,
-        index % 3 === 0 ? lighten(color) : color,
+        index % 3 === 0 ? lightenColor(color) : color,
       ),
     ),
   ]);

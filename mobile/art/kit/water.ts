@@ -1,12 +1,12 @@
-import { type Canvas, getScale, markSurface, paint } from './canvas';
-import { darken, lighten, mixColors } from './color';
+import { type Canvas, getScale, markSurface, paintLayer } from './canvas';
+import { darkenColor, lightenColor, mixColors } from './color';
 import {
   getBounds,
   getRibbon,
-  interpolate,
+  interpolateValue,
   movePoints,
   type Pair,
-  repeat,
+  createSequence,
   smoothPoints,
   tracePolygon,
 } from './geometry';
@@ -44,9 +44,9 @@ export function paintWater(canvas: Canvas, outline: Pair[], style: WaterStyle): 
   const { random } = canvas;
   const pathData = tracePolygon(outline);
   const bounds = getBounds(outline);
-  const ripples = repeat((bounds.width * bounds.height) / 330, (index) => {
+  const ripples = createSequence((bounds.width * bounds.height) / 330, (index) => {
     const y = bounds.y + random.between(0, bounds.height);
-    const color = index % 3 === 0 ? darken(colors[colors.length - 1], 0.2) : foamColor;
+    const color = index % 3 === 0 ? darkenColor(colors[colors.length - 1], 0.2) : foamColor;
     const width = random.between(7, 28) * getScale(canvas, y);
     return drawRipple(
       bounds.x + random.between(0, bounds.width),
@@ -56,7 +56,7 @@ export function paintWater(canvas: Canvas, outline: Pair[], style: WaterStyle): 
       random.between(0.12, 0.5),
     );
   });
-  const shallowColor = mixColors(lighten(colors[0], 0.2), foamColor, 0.25);
+  const shallowColor = mixColors(lightenColor(colors[0], 0.2), foamColor, 0.25);
   const shore = bankColor
     ? [
         [24, 13].map((width) => drawStroke(pathData, shallowColor, width, 0.22)),
@@ -64,7 +64,7 @@ export function paintWater(canvas: Canvas, outline: Pair[], style: WaterStyle): 
       ]
     : '';
   markSurface(canvas, 'water', outline);
-  paint(canvas, 'ground', [
+  paintLayer(canvas, 'ground', [
     bankColor
       ? [
           drawStroke(pathData, canvas.shadowColor, bankWidth * 2 + 5, 0.12),
@@ -81,7 +81,7 @@ export function paintRiver(canvas: Canvas, course: Pair[], widths: Pair, style: 
   const getNoise = createNoise(canvas.random, 110);
   const outline = getRibbon(
     smoothPoints(course),
-    ([x, y], ratio) => interpolate(...widths, ratio) * (1 + getNoise(x, y) * 0.16),
+    ([x, y], ratio) => interpolateValue(...widths, ratio) * (1 + getNoise(x, y) * 0.16),
   );
   paintWater(canvas, outline, style);
 }
@@ -96,7 +96,7 @@ export function paintGlitter(
   width = 60,
 ): void {
   const { random } = canvas;
-  const glints = repeat(length / 2, (_, ratio) =>
+  const glints = createSequence(length / 2, (_, ratio) =>
     drawRipple(
       x + random.between(-0.5, 0.5) * width * (0.3 + ratio),
       y + 2 + ratio ** 1.4 * length,
@@ -105,7 +105,7 @@ export function paintGlitter(
       0.95 - ratio * 0.7,
     ),
   );
-  paint(canvas, 'ground', [
+  paintLayer(canvas, 'ground', [
     drawSoftEllipse(x, y + length * 0.35, width, length * 0.42, color, 0.4),
     glints,
   ]);
@@ -123,7 +123,7 @@ export function drawWaterfall(
   const sheet = `M${-half * 0.8} ${-height}H${half * 0.8}Q${half} ${-height * 0.8} ${half * 1.1} 0H${-half * 1.1}Q${-half} ${-height * 0.8} ${-half * 0.8} ${-height}Z`;
   return [
     drawPath(sheet, createGradient([color, mixColors(color, foamColor, 0.75)])),
-    repeat(width * 0.9, () =>
+    createSequence(width * 0.9, () =>
       drawStroke(
         `M${random.between(-0.75, 0.75) * half} ${-height * random.between(0.4, 0.98)}v${height * random.between(0.15, 0.4)}`,
         foamColor,
@@ -132,7 +132,7 @@ export function drawWaterfall(
       ),
     ),
     drawSoftEllipse(0, -3, width * 1.4, width * 0.6, foamColor, 0.6),
-    repeat(9, (_, ratio) =>
+    createSequence(9, (_, ratio) =>
       drawCircle(
         (ratio - 0.5) * width * 1.35,
         random.between(-2, 1),
@@ -151,7 +151,7 @@ export function drawBoat(hullColor: string, sailColor?: string): Markup {
     sailColor
       ? [
           drawPath('M1 -28Q11 -17 12 -7H1Z', sailColor),
-          drawPath('M-1 -24L-10 -7H-1Z', darken(sailColor, 0.15)),
+          drawPath('M-1 -24L-10 -7H-1Z', darkenColor(sailColor, 0.15)),
           drawStroke('M0 -29V-4', '#5a4034', 0.9),
         ]
       : '',

@@ -6,7 +6,7 @@ import sharp, { type Sharp } from 'sharp';
 import { type JourneyMap, type Language, LANGUAGES, type StageContent } from '@/domain/journey';
 import { getCrop, LABEL, LANDMARK_CROP_SIZE, SCENE_WIDTH } from '@/domain/sceneLayout';
 
-import { drawCircle, drawRect, type Markup, repeat } from '../kit';
+import { drawCircle, drawRect, type Markup, createSequence } from '../kit';
 import {
   CONTENT_DIRECTORY,
   IMAGES_DIRECTORY,
@@ -15,7 +15,7 @@ import {
   MOBILE_DIRECTORY,
 } from './files';
 import { findLabelViolations, type Label, layOutLabels } from './labelLayout';
-import { extractFrame, rasterize } from './rasterize';
+import { extractFrame, rasterizeMarkup } from './rasterize';
 import { buildScene, COVER_FRAME, HERO_FRAME } from './scenes';
 
 const PREVIEW_DIRECTORY = path.join(MOBILE_DIRECTORY, '../art-previews');
@@ -71,7 +71,7 @@ function drawLabel({ lines, point, frame }: Label): Markup {
 }
 
 function drawRuler(sceneHeight: number): Markup {
-  return repeat(sceneHeight / 100, (index) => [
+  return createSequence(sceneHeight / 100, (index) => [
     drawRect(0, index * 100, 6, 0.6, '#ffffff'),
     `<text x="7" y="${index * 100 + 3}" font-family="Figtree" font-size="7" fill="#ffffff">${index * 100}</text>`,
   ]);
@@ -83,9 +83,9 @@ export async function previewJourney(journeyId: string): Promise<string[]> {
   const { sceneHeight } = map;
   const sceneFrame = { x: 0, y: 0, width: SCENE_WIDTH, height: sceneHeight };
   const pixelWidth = SCENE_WIDTH * PIXELS_PER_UNIT;
-  const sceneImage = rasterize(mapMarkup, sceneFrame, pixelWidth);
+  const sceneImage = rasterizeMarkup(mapMarkup, sceneFrame, pixelWidth);
   const labels = layOutLabels(map, loadStageNames(journeyId, map, 'en'));
-  const overlay = await rasterize(
+  const overlay = await rasterizeMarkup(
     [labels.map(drawLabel), drawRuler(sceneHeight)],
     sceneFrame,
     pixelWidth,
@@ -99,7 +99,7 @@ export async function previewJourney(journeyId: string): Promise<string[]> {
 
   const sectionCount = Math.ceil(sceneHeight / SECTION_HEIGHT);
   const height = sceneHeight / sectionCount;
-  const sections = repeat(sectionCount, (index) =>
+  const sections = createSequence(sectionCount, (index) =>
     extractFrame(labelledImage, { ...sceneFrame, y: index * height, height }, PIXELS_PER_UNIT),
   );
   const crops = map.milestones.map(({ landmark }) =>
@@ -107,7 +107,7 @@ export async function previewJourney(journeyId: string): Promise<string[]> {
   );
 
   const filePaths = await Promise.all([
-    ...repeat(Math.ceil(sectionCount / SECTIONS_PER_SHEET), (index) =>
+    ...createSequence(Math.ceil(sectionCount / SECTIONS_PER_SHEET), (index) =>
       writeGrid(
         `${journeyId}-map-${index}.png`,
         sections.slice(index * SECTIONS_PER_SHEET, (index + 1) * SECTIONS_PER_SHEET),
@@ -117,7 +117,10 @@ export async function previewJourney(journeyId: string): Promise<string[]> {
     writeGrid(`${journeyId}-landmarks.png`, crops, 4),
     writeGrid(
       `${journeyId}-cover.png`,
-      [rasterize(coverMarkup, HERO_FRAME, 780), rasterize(coverMarkup, COVER_FRAME, 540)],
+      [
+        rasterizeMarkup(coverMarkup, HERO_FRAME, 780),
+        rasterizeMarkup(coverMarkup, COVER_FRAME, 540),
+      ],
       2,
     ),
   ]);
@@ -136,7 +139,7 @@ export async function writeContactSheets(): Promise<string[]> {
   const maps: Sharp[] = [];
   for (const journeyId of journeyIds) {
     const { mapMarkup } = await buildScene(journeyId);
-    maps.push(rasterize(mapMarkup, { x: 0, y: 100, width: SCENE_WIDTH, height: 1200 }, 234));
+    maps.push(rasterizeMarkup(mapMarkup, { x: 0, y: 100, width: SCENE_WIDTH, height: 1200 }, 234));
   }
   return Promise.all([
     writeGrid('contact-covers.png', covers, 4),

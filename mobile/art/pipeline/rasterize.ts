@@ -7,7 +7,7 @@ import { LABEL_FONT_PATH } from './labelLayout';
 import { buildDocument, type Markup } from '../kit/svg';
 
 /** Renders the part of `markup` inside `frame` to an image `pixelWidth` wide. */
-export function rasterize(markup: Markup, frame: Rect, pixelWidth: number): Sharp {
+export function rasterizeMarkup(markup: Markup, frame: Rect, pixelWidth: number): Sharp {
   const image = new Resvg(buildDocument(markup, frame), {
     fitTo: { mode: 'width', value: pixelWidth },
     font: { loadSystemFonts: false, fontFiles: [LABEL_FONT_PATH] },

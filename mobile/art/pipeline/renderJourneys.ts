@@ -6,7 +6,7 @@ import type { Sharp } from 'sharp';
 import { getTiles, SCENE_WIDTH } from '@/domain/sceneLayout';
 
 import { IMAGES_DIRECTORY, listDirectories, writeSourceFile } from './files';
-import { extractFrame, rasterize } from './rasterize';
+import { extractFrame, rasterizeMarkup } from './rasterize';
 import { buildScene, COVER_FRAME, HERO_FRAME } from './scenes';
 
 const PIXELS_PER_UNIT = 3;
@@ -18,7 +18,7 @@ const COVER_QUALITY = 84;
 export async function renderJourney(journeyId: string): Promise<number> {
   const { map, mapMarkup, coverMarkup } = await buildScene(journeyId);
   const sceneFrame = { x: 0, y: 0, width: SCENE_WIDTH, height: map.sceneHeight };
-  const sceneImage = rasterize(mapMarkup, sceneFrame, SCENE_WIDTH * PIXELS_PER_UNIT);
+  const sceneImage = rasterizeMarkup(mapMarkup, sceneFrame, SCENE_WIDTH * PIXELS_PER_UNIT);
 
   const outputDirectory = path.join(IMAGES_DIRECTORY, journeyId);
   rmSync(outputDirectory, { recursive: true, force: true });
@@ -29,10 +29,14 @@ export async function renderJourney(journeyId: string): Promise<number> {
   };
 
   const byteCounts = await Promise.all([
-    writeImage('cover', rasterize(coverMarkup, COVER_FRAME, COVER_PIXEL_WIDTH), COVER_QUALITY),
+    writeImage(
+      'cover',
+      rasterizeMarkup(coverMarkup, COVER_FRAME, COVER_PIXEL_WIDTH),
+      COVER_QUALITY,
+    ),
     writeImage(
       'hero',
-      rasterize(coverMarkup, HERO_FRAME, SCENE_WIDTH * PIXELS_PER_UNIT),
+      rasterizeMarkup(coverMarkup, HERO_FRAME, SCENE_WIDTH * PIXELS_PER_UNIT),
       COVER_QUALITY,
     ),
     ...getTiles(sceneFrame, map.sceneHeight).map(({ index, frame }) =>

@@ -1,5 +1,5 @@
 /** The paper of a stamp, and the marks that several stamps print on it. */
-import { drawAt, drawPath, drawStroke, type Markup, repeat } from '../kit';
+import { drawAt, drawPath, drawStroke, type Markup, createSequence } from '../kit';
 import { spreadAngles } from '../kit/outlines';
 
 export const STAMP_FRAME = { x: -210, y: -210, width: 420, height: 420 };
@@ -38,7 +38,7 @@ export function tracePerforatedSheet(columnCount: number, rowCount: number): str
 
 /** Returns horizontal engraving from `top` to `bottom`, whose lines thin towards the bottom. */
 export function drawHatching(top: number, bottom: number, color: string): Markup {
-  return repeat((bottom - top) / 8, (index, ratio) =>
+  return createSequence((bottom - top) / 8, (index, ratio) =>
     drawStroke(`M-210 ${top + index * 8}H210`, color, 4.4 - ratio * 3.8),
   );
 }

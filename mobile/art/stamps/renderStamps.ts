@@ -1,6 +1,6 @@
 import { STAMP_FRAME } from './paper';
 import { writeImageSet } from '../pipeline/imageSets';
-import { rasterize } from '../pipeline/rasterize';
+import { rasterizeMarkup } from '../pipeline/rasterize';
 import { drawCamiDeRondaStamp } from './routes/camiDeRonda';
 import { drawCaminoFrancesStamp } from './routes/caminoFrances';
 import { drawCaminoSarriaStamp } from './routes/caminoSarria';
@@ -28,7 +28,10 @@ export function renderStamps(): Promise<number> {
   const images = Object.entries(STAMPS_BY_JOURNEY_ID).map(([key, drawStamp]) => ({
     key,
     fileName: `${key}.webp`,
-    image: rasterize(drawStamp(), STAMP_FRAME, 420).webp({ quality: 80, smartSubsample: true }),
+    image: rasterizeMarkup(drawStamp(), STAMP_FRAME, 420).webp({
+      quality: 80,
+      smartSubsample: true,
+    }),
   }));
   return writeImageSet('stamps', [{ declaration: 'stampImages: Record<string, number>', images }]);
 }

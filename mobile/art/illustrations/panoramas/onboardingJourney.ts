@@ -3,7 +3,7 @@ import { lastLanternCoins } from '../../coins/quests/lastLantern';
 import {
   type Canvas,
   CYPRESS,
-  darken,
+  darkenColor,
   drawArch,
   drawAt,
   drawBoat,
@@ -20,7 +20,7 @@ import {
   GRASS,
   type Markup,
   OAK,
-  paint,
+  paintLayer,
   paintClouds,
   paintFields,
   paintHills,
@@ -31,9 +31,9 @@ import {
   paintTreeline,
   paintWater,
   parsePoints,
-  place,
+  placeSprite,
   placeLandmarkAt,
-  scatter,
+  scatterSpecies,
   smoothPoints,
 } from '../../kit';
 import { drawPlants, drawWalker, traceTrail } from '../figures';
@@ -63,7 +63,7 @@ function drawVillage(): Markup {
 
 function paintFloatingIslands(canvas: Canvas): void {
   const island = drawFloatingIsland('#8466B4', '#62B5A4');
-  paint(canvas, 'ground', [
+  paintLayer(canvas, 'ground', [
     drawAt(318, 164, [island, drawAt(0, -2, drawCastle('#D9C4F4', '#4B3596'))], { scale: 1.05 }),
     drawAt(64, 132, [island, drawPlants(OAK, '#F7A8C4', '-6,-2,1.25 20,0,.7')], { scale: 0.74 }),
     drawAt(120, 176, [island, drawPlants(FIR, '#3F8C8C', '-10,0,1.2 12,0,.9')], { scale: 0.3 }),
@@ -92,7 +92,7 @@ export function drawOnboardingJourney(): Markup {
     '#FFC9C4',
     0.5,
   );
-  paint(canvas, 'sky', [
+  paintLayer(canvas, 'sky', [
     drawGlow(195, 138, 150, '#FFD98E', 0.75),
     drawAt(195, 138, drawCoin('hero', lastLanternCoins['last-lantern-hero']), { scale: 0.27 }),
   ]);
@@ -114,7 +114,7 @@ export function drawOnboardingJourney(): Markup {
     colors: ['#A479C0', '#6A62B0', '#4E86A0', '#8FB46C', '#9DB955', '#5C9C4C', '#377848'],
     amplitude: 20,
     decorate: (hill, index) => {
-      if (index < 3) paintTreeline(canvas, hill, darken(hill.color, 0.25), 'pointed', 9);
+      if (index < 3) paintTreeline(canvas, hill, darkenColor(hill.color, 0.25), 'pointed', 9);
       if (index === 5)
         paintFields(canvas, hill, {
           fromX: 250,
@@ -142,8 +142,8 @@ export function drawOnboardingJourney(): Markup {
     smoothPoints(parsePoints('266,270 320,260 400,262 400,292 330,292 284,284'), true),
     { colors: ['#F0B4CC', '#7CC4DC'], foamColor: '#FFFFFF', bankColor: '#8C8CCC', bankWidth: 2 },
   );
-  place(canvas, 326, 278, drawBoat('#4B3596', '#FFF0D6'), { scale: 0.9, hazeFactor: 0.2 });
-  scatter(canvas, GLOWING_MUSHROOMS, {
+  placeSprite(canvas, 326, 278, drawBoat('#4B3596', '#FFF0D6'), { scale: 0.9, hazeFactor: 0.2 });
+  scatterSpecies(canvas, GLOWING_MUSHROOMS, {
     colors: ['#8CFFDF'],
     range: [250, 300],
     spacing: 44,
@@ -152,31 +152,35 @@ export function drawOnboardingJourney(): Markup {
   [
     [150, 268],
     [236, 262],
-  ].forEach(([x, y]) => place(canvas, x, y, drawLampPost(), { scale: 0.7 }));
-  scatter(canvas, FIR, {
+  ].forEach(([x, y]) => placeSprite(canvas, x, y, drawLampPost(), { scale: 0.7 }));
+  scatterSpecies(canvas, FIR, {
     colors: ['#3D3F8C', '#2F5686'],
     range: [226, 290],
     spacing: 17,
     coverage: 0.55,
     edgeBias: 0.5,
   });
-  scatter(canvas, OAK, {
+  scatterSpecies(canvas, OAK, {
     colors: ['#4F9450', '#6FA84E', '#DDA03E'],
     range: [318, 460],
     spacing: 44,
     coverage: 0.3,
     edgeBias: 0.7,
   });
-  scatter(canvas, CYPRESS, {
+  scatterSpecies(canvas, CYPRESS, {
     colors: ['#35754C'],
     range: [316, 420],
     spacing: 26,
     coverage: 0.2,
     clusterSize: 70,
   });
-  scatter(canvas, FLOWERS, { colors: ['#FFF6DF', '#F0566A'], range: [340, 440], spacing: 17 });
-  scatter(canvas, GRASS, { colors: ['#B4D070'], range: [340, 440], spacing: 18 });
+  scatterSpecies(canvas, FLOWERS, {
+    colors: ['#FFF6DF', '#F0566A'],
+    range: [340, 440],
+    spacing: 17,
+  });
+  scatterSpecies(canvas, GRASS, { colors: ['#B4D070'], range: [340, 440], spacing: 18 });
   paintSpecks(canvas, [214, 296], 22, '#FFE29A');
-  paint(canvas, 'air', drawAt(190, 362, drawWalker(), { scale: 0.84 }));
+  paintLayer(canvas, 'air', drawAt(190, 362, drawWalker(), { scale: 0.84 }));
   return flattenCanvas(canvas);
 }

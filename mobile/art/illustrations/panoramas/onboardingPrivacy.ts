@@ -13,7 +13,7 @@ import {
   flattenCanvas,
   GRASS,
   type Markup,
-  paint,
+  paintLayer,
   paintGlitter,
   paintHills,
   paintMoon,
@@ -74,7 +74,7 @@ export function drawOnboardingPrivacy(): Markup {
   paintSky(canvas, ['#0A1236', '#16285E', '#2E4C8C', '#7C8CC0']);
   paintStars(canvas, 190);
   paintMoon(canvas, 306, 108, 17, '#FFF0C9', 0.2);
-  paint(canvas, 'sky', [
+  paintLayer(canvas, 'sky', [
     drawGlow(195, 112, 80, '#9CB8FF', 0.3),
     drawStroke(`M${HEART_STARS}Z`, '#CFE0FF', 0.8, 0.6),
     parsePoints(HEART_STARS).map(([x, y], index) => [
@@ -114,8 +114,8 @@ export function drawOnboardingPrivacy(): Markup {
     colors: ['#1F5058', '#1A464C', '#0F2E38'],
     amplitude: 9,
   });
-  paint(canvas, 'road', drawSoftEllipse(204, 346, 170, 48, FIRELIGHT, 0.6));
-  paint(canvas, 'air', [
+  paintLayer(canvas, 'road', drawSoftEllipse(204, 346, 170, 48, FIRELIGHT, 0.6));
+  paintLayer(canvas, 'air', [
     drawPlants(FIR, '#17485A', '52,304,2.3 338,306,2.1 84,300,1.4'),
     drawPlants(FIR, '#10384A', '12,330,3.9 378,338,3.8'),
     drawAt(136, 330, drawTent()),

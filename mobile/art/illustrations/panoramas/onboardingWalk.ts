@@ -3,7 +3,7 @@ import {
   type Canvas,
   createGradient,
   CYPRESS,
-  darken,
+  darkenColor,
   drawArch,
   drawAt,
   drawClipped,
@@ -15,11 +15,11 @@ import {
   drawTower,
   flattenCanvas,
   FLOWERS,
-  lighten,
+  lightenColor,
   markSurface,
   type Markup,
   OAK,
-  paint,
+  paintLayer,
   paintBirds,
   paintClouds,
   paintFields,
@@ -28,12 +28,12 @@ import {
   paintSky,
   paintSun,
   paintTreeline,
-  place,
+  placeSprite,
   placeLandmarkAt,
-  repeat,
+  createSequence,
   ROUND_TREE,
   samplePath,
-  scatter,
+  scatterSpecies,
 } from '../../kit';
 import { traceDots } from '../../kit/outlines';
 import { CREAM, drawFootprint, drawPlants, drawWalker, traceTrail } from '../figures';
@@ -55,29 +55,29 @@ function drawTownhouse(width: number, storeyCount: number, wall: string, shutter
     drawPath(traceDots(1.7, `${x - 5},${y + 15} ${x - 1},${y + 14} ${x + 4},${y + 15}`), '#F0566A'),
   ];
   return [
-    drawRect(half - 16, -height - 22, 7, 16, darken(wall, 0.25)),
+    drawRect(half - 16, -height - 22, 7, 16, darkenColor(wall, 0.25)),
     drawRect(
       -half,
       -height,
       width,
       height,
-      createGradient([lighten(wall, 0.12), darken(wall, 0.14)]),
+      createGradient([lightenColor(wall, 0.12), darkenColor(wall, 0.14)]),
     ),
-    drawRect(-half, -height, width, 5, darken(wall, 0.5), 0.4),
+    drawRect(-half, -height, width, 5, darkenColor(wall, 0.5), 0.4),
     drawPath(
       `M${-half - 4} ${-height}l8-15h${width - 8}l8 15Z`,
       createGradient(['#E4744A', '#BC4A30']),
     ),
-    repeat(width / 5, (index) =>
+    createSequence(width / 5, (index) =>
       drawStroke(`M${4 - half + index * 4.7} ${-height - 14}v13`, '#8F3524', 0.6, 0.4),
     ),
-    repeat(storeyCount - 1, (storey) =>
+    createSequence(storeyCount - 1, (storey) =>
       [-0.45, 0.45].map((side) => drawWindow(side * half, -58 - storey * 29)),
     ),
-    drawRect(-half, -4, width, 4, darken(wall, 0.35)),
+    drawRect(-half, -4, width, 4, darkenColor(wall, 0.35)),
     drawArch(half * 0.5, 0, 12, 23, shutter, CREAM),
     drawRect(-half + 5, -23, half - 2, 16, createGradient(['#46607A', '#FFD98E'])),
-    repeat(5, (index) =>
+    createSequence(5, (index) =>
       drawPath(
         `M${-half + 3 + (index * (half + 2)) / 5} -31h${(half + 2) / 5}v9q${-(half + 2) / 10} 4 ${-(half + 2) / 5} 0Z`,
         index % 2 ? CREAM : shutter,
@@ -87,8 +87,8 @@ function drawTownhouse(width: number, storeyCount: number, wall: string, shutter
 }
 
 function paintTown(canvas: Canvas): void {
-  const cobbles = repeat(11, (row) =>
-    repeat(26, (column) => {
+  const cobbles = createSequence(11, (row) =>
+    createSequence(26, (column) => {
       const width = 13 + row * 1.2;
       const x = (column - 13 + (row % 2) / 2) * (width + 5) + 195;
       const y = 334 + row * 7 + row * row * 0.38;
@@ -101,20 +101,29 @@ function paintTown(canvas: Canvas): void {
     }),
   );
   markSurface(canvas, 'blocked', samplePath(PAVEMENT, 10));
-  paint(canvas, 'road', [
+  paintLayer(canvas, 'road', [
     drawPath(PAVEMENT, createGradient(['#EFD6A0', '#B8977A'])),
     drawClipped(PAVEMENT, cobbles),
   ]);
   const placement = { hazeFactor: 0, shadowWidth: 60 };
-  place(canvas, 82, 340, drawTownhouse(52, 3, '#F6C667', '#2F8A72'), { ...placement, scale: 0.92 });
-  place(canvas, 26, 352, drawTownhouse(60, 4, '#F0997A', '#3D6A9C'), { ...placement, scale: 1.1 });
-  place(canvas, 366, 352, drawTownhouse(58, 3, '#FBEBD0', '#D9532F'), { ...placement, scale: 1.1 });
-  place(canvas, 318, 346, ROUND_TREE.draw(canvas.random, '#5C9E4E'), {
+  placeSprite(canvas, 82, 340, drawTownhouse(52, 3, '#F6C667', '#2F8A72'), {
+    ...placement,
+    scale: 0.92,
+  });
+  placeSprite(canvas, 26, 352, drawTownhouse(60, 4, '#F0997A', '#3D6A9C'), {
+    ...placement,
+    scale: 1.1,
+  });
+  placeSprite(canvas, 366, 352, drawTownhouse(58, 3, '#FBEBD0', '#D9532F'), {
+    ...placement,
+    scale: 1.1,
+  });
+  placeSprite(canvas, 318, 346, ROUND_TREE.draw(canvas.random, '#5C9E4E'), {
     scale: 2.6,
     shadowWidth: 16,
   });
-  place(canvas, 124, 350, drawLampPost(), { scale: 2.1 });
-  paint(canvas, 'air', [
+  placeSprite(canvas, 124, 350, drawLampPost(), { scale: 2.1 });
+  paintLayer(canvas, 'air', [
     drawPlants(BUSH, '#4B8F4C', '112,346,1.5 290,350,1.5'),
     drawPlants(FLOWERS, '#FFD9E0', '112,340,1.3 290,344,1.3'),
   ]);
@@ -173,7 +182,7 @@ export function drawOnboardingWalk(): Markup {
     colors: ['#D3CF98', '#AFC272', '#7FB05A', '#5C9C50'],
     amplitude: 20,
     decorate: (hill, index) => {
-      if (index < 2) paintTreeline(canvas, hill, darken(hill.color, 0.14), 'round', 6);
+      if (index < 2) paintTreeline(canvas, hill, darkenColor(hill.color, 0.14), 'round', 6);
       if (index === 3 || index === 4)
         paintFields(canvas, hill, {
           fromX: index === 3 ? 250 : 40,
@@ -208,20 +217,24 @@ export function drawOnboardingWalk(): Markup {
     { scale: 0.72 },
   );
   paintTown(canvas);
-  scatter(canvas, OAK, {
+  scatterSpecies(canvas, OAK, {
     colors: ['#4F9450', '#6FA84E', '#DDA03E'],
     range: [206, 330],
     spacing: 34,
     coverage: 0.4,
   });
-  scatter(canvas, CYPRESS, {
+  scatterSpecies(canvas, CYPRESS, {
     colors: ['#3E7D52'],
     range: [214, 320],
     spacing: 30,
     coverage: 0.2,
     clusterSize: 70,
   });
-  scatter(canvas, FLOWERS, { colors: ['#FFF6DF', '#F0566A'], range: [280, 340], spacing: 16 });
-  paint(canvas, 'air', [drawFootsteps(), drawAt(234, 324, drawWalker(), { scale: 0.86 })]);
+  scatterSpecies(canvas, FLOWERS, {
+    colors: ['#FFF6DF', '#F0566A'],
+    range: [280, 340],
+    spacing: 16,
+  });
+  paintLayer(canvas, 'air', [drawFootsteps(), drawAt(234, 324, drawWalker(), { scale: 0.86 })]);
   return flattenCanvas(canvas);
 }

@@ -3,7 +3,7 @@ import {
   type Canvas,
   createCanvas,
   createGradient,
-  darken,
+  darkenColor,
   drawArch,
   drawAt,
   drawCylinder,
@@ -11,10 +11,10 @@ import {
   drawPath,
   drawRoof,
   drawStroke,
-  lighten,
+  lightenColor,
   markSurface,
   type Markup,
-  paint,
+  paintLayer,
   samplePath,
   toEmissive,
 } from '../../kit';
@@ -32,7 +32,7 @@ export function paintTrails(canvas: Canvas, outlines: string[], colors?: string[
     markSurface(canvas, 'blocked', edge);
     canvas.protectedFrames.push(...edge.map(([x, y]) => ({ x, y, width: 1, height: 1 })));
   }
-  paint(canvas, 'road', drawTrails(outlines, colors));
+  paintLayer(canvas, 'road', drawTrails(outlines, colors));
 }
 
 /** Returns an island of rock, 80 units wide, whose grassy top is centred on the origin. */
@@ -40,16 +40,20 @@ export function drawFloatingIsland(rockColor: string, grassColor: string): Marku
   return [
     drawPath(
       'M-40 0L-32 15L-22 19L-14 36L-6 34L2 54L13 30L22 27L30 13L40 0Z',
-      createGradient([darken(rockColor, 0.35), darken(rockColor, 0.1)]),
+      createGradient([darkenColor(rockColor, 0.35), darkenColor(rockColor, 0.1)]),
     ),
     drawPath(
       'M2 54L13 30L22 27L30 13L40 0H8L-1 20L5 32ZM-22 0L-18 14L-14 36L-10 12Z',
-      lighten(rockColor, 0.15),
+      lightenColor(rockColor, 0.15),
     ),
-    drawStroke('M-30 4q-3 12 0 22M26 4q4 14 1 28M-8 6q-2 8 0 14', darken(grassColor, 0.2), 0.9),
+    drawStroke(
+      'M-30 4q-3 12 0 22M26 4q4 14 1 28M-8 6q-2 8 0 14',
+      darkenColor(grassColor, 0.2),
+      0.9,
+    ),
     drawPath(
       'M-42 0Q-30-8 0-8T42 0Q38 6 30 4Q22 9 12 6Q0 10-10 6Q-22 9-30 4Q-38 6-42 0Z',
-      createGradient([lighten(grassColor, 0.2), grassColor]),
+      createGradient([lightenColor(grassColor, 0.2), grassColor]),
     ),
   ];
 }

@@ -1,7 +1,7 @@
 import {
   BUSH,
   createGradient,
-  darken,
+  darkenColor,
   drawAt,
   drawCircle,
   drawGlow,
@@ -14,21 +14,21 @@ import {
   FLOWERS,
   type Markup,
   OAK,
-  paint,
+  paintLayer,
   paintBirds,
   paintClouds,
   paintHills,
   paintMountains,
   paintSky,
   paintTreeline,
-  repeat,
-  scatter,
+  createSequence,
+  scatterSpecies,
 } from '../../kit';
 import { drawPlants, drawWalker, traceTrail } from '../figures';
 import { createPanorama, drawCastle, drawFloatingIsland, paintTrails } from './panorama';
 
 function drawPagoda(): Markup {
-  const tiers = repeat(3, (index) =>
+  const tiers = createSequence(3, (index) =>
     drawAt(
       0,
       -index * 17,
@@ -51,7 +51,7 @@ function drawTerracedPeak(): Markup {
     drawPath('M-4 0V-5L0-10.5L4-5V0Z', '#FBEBD0'),
     drawPath('M-1.3 0L-.9-4H.9L1.3 0Z', '#5A4034'),
   ];
-  const terraces = repeat(6, (index) => {
+  const terraces = createSequence(6, (index) => {
     const half = 24 + index * 5.5;
     const y = -22 + index * 4.2;
     const outline = `M${-half} ${y - 2}Q${-half * 0.7} ${y + 3} ${-half * 0.1} ${y + 2}T${half} ${y - 2}L0 ${y - 8}Z`;
@@ -96,7 +96,7 @@ export function drawVoyager(): Markup {
     scaleRange: [0.22, 0.85],
   });
   paintSky(canvas, ['#35307C', '#8C5AA8', '#F09A94', '#FFDC9C']);
-  paint(canvas, 'sky', [
+  paintLayer(canvas, 'sky', [
     drawGlow(195, 96, 150, '#FFB88C', 0.8),
     drawCircle(195, 92, 45, '#FFE4B0', 0.25),
     drawCircle(195, 92, 33, '#FFF0C0'),
@@ -129,7 +129,7 @@ export function drawVoyager(): Markup {
     colors: ['#A8B088', '#84AC6C', '#55985C', '#2F7050'],
     amplitude: 16,
     decorate: (hill, index) => {
-      if (index < 2) paintTreeline(canvas, hill, darken(hill.color, 0.2), 'round', 6);
+      if (index < 2) paintTreeline(canvas, hill, darkenColor(hill.color, 0.2), 'round', 6);
     },
   });
   paintTrails(
@@ -141,7 +141,7 @@ export function drawVoyager(): Markup {
     ],
     ['#FBE6BC', '#F6DEB0'],
   );
-  paint(canvas, 'road', [
+  paintLayer(canvas, 'road', [
     drawAt(72, 136, drawTerracedPeak()),
     drawAt(195, 135, drawPagoda(), { scale: 1.05 }),
     drawPlants(OAK, '#F7A8C4', '166,138,.62 224,138,.7 238,140,.45'),
@@ -158,21 +158,25 @@ export function drawVoyager(): Markup {
       [283, 100],
     ].map(([x, y]) => drawAt(x, y, drawFloatingIsland('#8466B4', '#FBE6BC'), { scale: 0.14 })),
   ]);
-  scatter(canvas, FIR, {
+  scatterSpecies(canvas, FIR, {
     colors: ['#2F6E58', '#3F8058'],
     range: [148, 240],
     spacing: 22,
     coverage: 0.3,
     edgeBias: 0.9,
   });
-  scatter(canvas, OAK, {
+  scatterSpecies(canvas, OAK, {
     colors: ['#5C9C54', '#DDA03E'],
     range: [156, 230],
     spacing: 50,
     coverage: 0.35,
     edgeBias: 0.5,
   });
-  scatter(canvas, FLOWERS, { colors: ['#FFF6DF', '#FFD166'], range: [176, 220], spacing: 18 });
-  paint(canvas, 'air', drawAt(195, 203, drawWalker(), { scale: 0.56 }));
+  scatterSpecies(canvas, FLOWERS, {
+    colors: ['#FFF6DF', '#FFD166'],
+    range: [176, 220],
+    spacing: 18,
+  });
+  paintLayer(canvas, 'air', drawAt(195, 203, drawWalker(), { scale: 0.56 }));
   return flattenCanvas(canvas);
 }

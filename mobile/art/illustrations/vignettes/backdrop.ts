@@ -1,6 +1,6 @@
 import {
   createGradient,
-  darken,
+  darkenColor,
   drawCircle,
   drawClipped,
   drawGlow,
@@ -9,7 +9,7 @@ import {
   drawStroke,
   FIR,
   GRASS,
-  lighten,
+  lightenColor,
   type Markup,
   mixColors,
   ROUND_TREE,
@@ -75,7 +75,7 @@ function drawBackdrop({ time, sun, scenery = '' }: BackdropOptions): Markup {
   const palette = PALETTES[time];
   const haze = palette.sky[2];
   const hasStars = time === 'dusk' || time === 'night';
-  const farTreeColor = darken(palette.hill, 0.16);
+  const farTreeColor = darkenColor(palette.hill, 0.16);
   const ground = 'M0 168C90 146 240 150 360 170';
   return [
     drawRect(0, 0, 360, 150, createGradient(palette.sky)),
@@ -112,17 +112,21 @@ function drawBackdrop({ time, sun, scenery = '' }: BackdropOptions): Markup {
     ),
     drawPath(
       'M0 152C90 128 170 140 230 146S320 138 360 142V200H0Z',
-      createGradient([palette.hill, darken(palette.hill, 0.2)]),
+      createGradient([palette.hill, darkenColor(palette.hill, 0.2)]),
     ),
     drawPlants(ROUND_TREE, farTreeColor, '58,148,.55 70,147,.42 284,150,.45 296,151,.58'),
     drawPath(
       `${ground}V240H0Z`,
-      createGradient([lighten(palette.ground, 0.22), palette.ground, darken(palette.ground, 0.3)]),
+      createGradient([
+        lightenColor(palette.ground, 0.22),
+        palette.ground,
+        darkenColor(palette.ground, 0.3),
+      ]),
     ),
-    drawStroke(ground, lighten(palette.ground, 0.5), 1, 0.6),
+    drawStroke(ground, lightenColor(palette.ground, 0.5), 1, 0.6),
     drawPlants(
       GRASS,
-      lighten(palette.ground, 0.35),
+      lightenColor(palette.ground, 0.35),
       '48,184,1.2 84,176,1 96,212,1.4 134,222,1.2 226,224,1.3 268,180,1 276,212,1.4 314,186,1.2',
     ),
     scenery,

@@ -1,16 +1,16 @@
 import {
   createGradient,
-  darken,
+  darkenColor,
   drawAt,
   drawPath,
   drawRect,
   drawStroke,
   FIR,
-  interpolate,
-  lighten,
+  interpolateValue,
+  lightenColor,
   type Markup,
   REEDS,
-  repeat,
+  createSequence,
 } from '../../kit';
 import { CREAM, drawPlants, drawShadow, drawTimber, drawWalker, WOOD } from '../figures';
 import { drawVignette } from './backdrop';
@@ -24,13 +24,13 @@ function getDeckY(ratio: number): number {
 }
 
 function drawFootbridge(): Markup {
-  const planks = repeat(13, (index, ratio) => {
+  const planks = createSequence(13, (index, ratio) => {
     if (MISSING_PLANKS.includes(index)) return '';
     const plank = [
-      drawPath('M-7.5 0H7L9-13H-5.5Z', lighten(WOOD, index % 2 ? 0.15 : 0.3)),
-      drawRect(-7.5, 0, 14.5, 5, darken(WOOD, 0.25)),
+      drawPath('M-7.5 0H7L9-13H-5.5Z', lightenColor(WOOD, index % 2 ? 0.15 : 0.3)),
+      drawRect(-7.5, 0, 14.5, 5, darkenColor(WOOD, 0.25)),
     ];
-    return drawAt(interpolate(92, 272, ratio), getDeckY(ratio), plank, {
+    return drawAt(interpolateValue(92, 272, ratio), getDeckY(ratio), plank, {
       rotation: (ratio - 0.5) * 34,
     });
   });
@@ -46,8 +46,8 @@ function drawFootbridge(): Markup {
     ].map(([x, y], index) =>
       drawPath(`M${x - 5} ${y}h10l-5 11Z`, index % 2 ? '#FFD166' : '#E8492B'),
     ),
-    drawTimber('M86 192Q120 174 156 170M210 170Q246 174 278 192', 8, darken(WOOD, 0.2)),
-    drawAt(162, 168, drawTimber('M0 0L9 22', 9, lighten(WOOD, 0.2))),
+    drawTimber('M86 192Q120 174 156 170M210 170Q246 174 278 192', 8, darkenColor(WOOD, 0.2)),
+    drawAt(162, 168, drawTimber('M0 0L9 22', 9, lightenColor(WOOD, 0.2))),
     planks,
   ];
 }

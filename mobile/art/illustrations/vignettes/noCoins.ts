@@ -1,6 +1,6 @@
 import {
   createGradient,
-  darken,
+  darkenColor,
   drawCircle,
   drawEllipse,
   drawPath,
@@ -8,7 +8,7 @@ import {
   FERN,
   FIR,
   FLOWERS,
-  lighten,
+  lightenColor,
   type Markup,
 } from '../../kit';
 import { traceEllipse, traceSparkle } from '../../kit/outlines';
@@ -20,8 +20,8 @@ const VELVET = '#5B3BA8';
 function drawRecess(x: number, y: number, radius: number): Markup {
   return [
     drawEllipse(x, y + 1, radius + 1.6, radius * 0.5 + 1.4, '#F0C560'),
-    drawEllipse(x, y, radius, radius * 0.5, darken(VELVET, 0.7)),
-    drawEllipse(x, y + 2, radius * 0.9, radius * 0.5 - 2, darken(VELVET, 0.3)),
+    drawEllipse(x, y, radius, radius * 0.5, darkenColor(VELVET, 0.7)),
+    drawEllipse(x, y + 2, radius * 0.9, radius * 0.5 - 2, darkenColor(VELVET, 0.3)),
   ];
 }
 
@@ -32,11 +32,11 @@ export function drawNoCoins(): Markup {
     drawShadow(176, 212, 110),
     drawPath(
       'M108 46H252q7 0 6.5 7L252 132H108L101.5 53q-.5-7 6.5-7Z',
-      createGradient([WOOD, darken(WOOD, 0.35)]),
+      createGradient([WOOD, darkenColor(WOOD, 0.35)]),
     ),
     drawPath(
       'M110 55H250L245 126H115Z',
-      createGradient([lighten(VELVET, 0.25), darken(VELVET, 0.3)]),
+      createGradient([lightenColor(VELVET, 0.25), darkenColor(VELVET, 0.3)]),
     ),
     drawStroke('M117 61H243L239 120H121Z', '#F0C560', 0.9, 0.7),
     drawStroke(traceEllipse(180, 90, 21), '#F0C560', 1.6),
@@ -44,14 +44,17 @@ export function drawNoCoins(): Markup {
       traceSparkle(180, 90, 16) + traceSparkle(144, 90, 5) + traceSparkle(216, 90, 5),
       '#F0C560',
     ),
-    drawPath('M108 131H252L276 186H84Z', lighten(WOOD, 0.2)),
+    drawPath('M108 131H252L276 186H84Z', lightenColor(WOOD, 0.2)),
     drawPath(
       'M113 135H247L266 181H94Z',
-      createGradient([darken(VELVET, 0.15), lighten(VELVET, 0.25)]),
+      createGradient([darkenColor(VELVET, 0.15), lightenColor(VELVET, 0.25)]),
     ),
     [-42, 0, 42].map((x) => [drawRecess(180 + x, 146, 15), drawRecess(180 + x * 1.2, 168, 18)]),
-    drawPath('M84 186H276V206q0 5-5 5H89q-5 0-5-5Z', createGradient([WOOD, darken(WOOD, 0.35)])),
-    drawStroke('M104 194h44M118 202h40M204 196h50', darken(WOOD, 0.45), 0.8, 0.6),
+    drawPath(
+      'M84 186H276V206q0 5-5 5H89q-5 0-5-5Z',
+      createGradient([WOOD, darkenColor(WOOD, 0.35)]),
+    ),
+    drawStroke('M104 194h44M118 202h40M204 196h50', darkenColor(WOOD, 0.45), 0.8, 0.6),
     drawPath(
       'M84 186h12v8l-6 17h-1q-5 0-5-5ZM276 186h-12v8l6 17h1q5 0 5-5ZM171 186h18v11q-9 9-18 0ZM128 128h16v6h-16ZM216 128h16v6h-16Z',
       '#F0C560',

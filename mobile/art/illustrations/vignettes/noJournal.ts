@@ -1,14 +1,14 @@
 import {
   BIRCH,
   createGradient,
-  darken,
+  darkenColor,
   drawAt,
   drawPath,
   drawStroke,
   FLOWER_SPIKES,
   FLOWERS,
   type Markup,
-  repeat,
+  createSequence,
 } from '../../kit';
 import { CREAM, drawBackpack, drawPlants, drawShadow } from '../figures';
 import { drawVignette } from './backdrop';
@@ -19,13 +19,13 @@ function drawPage(color: string): Markup {
       'M0 0Q30-10 66-3L60-84Q28-92 0-80Z',
       createGradient(
         [
-          [0, darken(color, 0.14)],
+          [0, darkenColor(color, 0.14)],
           [0.25, color],
         ],
         'right',
       ),
     ),
-    repeat(5, (index) =>
+    createSequence(5, (index) =>
       drawStroke(`M10 ${-66 + index * 12.5}q20-6 ${42 + index}-2`, '#CDBE9C', 0.9),
     ),
   ];

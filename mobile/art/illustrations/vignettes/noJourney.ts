@@ -2,7 +2,7 @@ import {
   BOULDER,
   BUSH,
   createGradient,
-  darken,
+  darkenColor,
   drawAt,
   drawCircle,
   drawPath,
@@ -10,7 +10,7 @@ import {
   FERN,
   FIR,
   FLOWER_SPIKES,
-  lighten,
+  lightenColor,
   type Markup,
 } from '../../kit';
 import { CREAM, drawPlants, drawShadow, drawTimber, drawTrails, traceTrail } from '../figures';
@@ -19,10 +19,10 @@ import { drawVignette } from './backdrop';
 function drawSign(color: string, markColor: string): Markup {
   const board = 'M-22-11H50L64 0L50 11H-22Z';
   return [
-    drawAt(-1, 2.5, drawPath(board, darken(color, 0.5))),
-    drawPath(board, createGradient([lighten(color, 0.15), color])),
+    drawAt(-1, 2.5, drawPath(board, darkenColor(color, 0.5))),
+    drawPath(board, createGradient([lightenColor(color, 0.15), color])),
     drawStroke('M12 0H44M39-4.5L44 0L39 4.5', markColor, 2.2),
-    drawCircle(0, 0, 2, darken(color, 0.55)),
+    drawCircle(0, 0, 2, darkenColor(color, 0.55)),
   ];
 }
 

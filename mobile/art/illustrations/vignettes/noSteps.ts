@@ -1,14 +1,14 @@
 import {
   BUSH,
   createGradient,
-  darken,
+  darkenColor,
   drawAt,
   drawPath,
   drawStroke,
   FLOWER_SPIKES,
-  lighten,
+  lightenColor,
   type Markup,
-  repeat,
+  createSequence,
 } from '../../kit';
 import { CREAM, drawPlants, drawShadow, drawTimber, drawTrails, traceTrail } from '../figures';
 import { drawVignette } from './backdrop';
@@ -19,13 +19,13 @@ function drawBoot(color: string): Markup {
     drawStroke('M-18-52H2', '#FFD06B', 2.4),
     drawPath(
       'M-22-46H6Q6-26 22-22Q40-19 40-6H-23Q-26-20-21-30Z',
-      createGradient([lighten(color, 0.15), color]),
+      createGradient([lightenColor(color, 0.15), color]),
     ),
     drawPath(
       'M22-22Q40-19 40-6H18Q17-16 22-22ZM-23-6Q-25-16-23-24Q-8-22-7-6Z',
-      darken(color, 0.28),
+      darkenColor(color, 0.28),
     ),
-    drawStroke('M-21-45H5', darken(color, 0.4), 5),
+    drawStroke('M-21-45H5', darkenColor(color, 0.4), 5),
     drawStroke('M-2-37l9-1M0-30l10-3M4-23l10-5M10-19l8-6', CREAM, 2),
     drawPath('M-24-7H41q2 8-5 8H4l-2-3h-8v3H-24Z', '#3A2A22'),
     drawStroke('M-23-7H40', '#F4D9A4', 1.6),
@@ -38,7 +38,7 @@ export function drawNoSteps(): Markup {
   return drawVignette({ time: 'day', sun: [188, 50], scenery: drawTrails([trail]) }, [
     drawPlants(BUSH, '#3F8B50', '54,180,3.4 306,180,3.4'),
     drawShadow(180, 186, 96),
-    repeat(4, (index) => drawTimber(`M96 ${98 + index * 23}H264`, 9, '#FFF8E6')),
+    createSequence(4, (index) => drawTimber(`M96 ${98 + index * 23}H264`, 9, '#FFF8E6')),
     drawTimber('M102 167L258 98M102 92V172M258 92V172', 9, '#FFF8E6'),
     drawTimber('M84 184V80M276 184V80', 16),
     drawStroke('M252 121H278', '#3A3F4A', 5),

@@ -1,7 +1,7 @@
 import {
   BUSH,
   createGradient,
-  darken,
+  darkenColor,
   drawArch,
   drawAt,
   drawCircle,
@@ -14,9 +14,9 @@ import {
   drawStroke,
   FIR,
   GLOWING_MUSHROOMS,
-  lighten,
+  lightenColor,
   type Markup,
-  repeat,
+  createSequence,
 } from '../../kit';
 import { traceEllipse } from '../../kit/outlines';
 import { drawPlants, drawTimber, drawTrails, traceTrail } from '../figures';
@@ -39,13 +39,13 @@ function drawCabin(): Markup {
   return [
     drawAt(38, -122, drawSmoke(46, '#E4DCFF', 0.5)),
     drawPath('M30-80V-114H46V-66ZM27-119H49V-113H27Z', '#7C7CA4'),
-    drawPath(wall, darken(LOG, 0.5)),
+    drawPath(wall, darkenColor(LOG, 0.5)),
     drawClipped(
       wall,
-      repeat(12, (index) => drawTimber(`M-64 ${-5 - index * 9.5}H64`, 9, LOG)),
+      createSequence(12, (index) => drawTimber(`M-64 ${-5 - index * 9.5}H64`, 9, LOG)),
     ),
-    repeat(6, (index) =>
-      [-62, 62].map((x) => drawCircle(x, -5 - index * 9.5, 4.6, lighten(LOG, 0.3))),
+    createSequence(6, (index) =>
+      [-62, 62].map((x) => drawCircle(x, -5 - index * 9.5, 4.6, lightenColor(LOG, 0.3))),
     ),
     drawStroke('M-74-50L0-111L74-50', '#1B1E48', 10, 0.45),
     drawTimber('M-78-53L0-118L78-53', 11, '#4E8A86'),

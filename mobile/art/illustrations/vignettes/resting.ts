@@ -7,7 +7,7 @@ import {
   drawPath,
   drawStroke,
   FLOWER_SPIKES,
-  lighten,
+  lightenColor,
   type Markup,
 } from '../../kit';
 import {
@@ -51,7 +51,7 @@ export function drawResting(): Markup {
     drawTimber('M136 200V142M236 200V142', 6, '#4B5A55'),
     drawTimber('M126 146H246M126 159H246', 9.5),
     drawTimber('M130 204V180M242 204V180', 6, '#4B5A55'),
-    drawTimber('M122 178H250', 9, lighten(WOOD, 0.15)),
+    drawTimber('M122 178H250', 9, lightenColor(WOOD, 0.15)),
     drawAt(178, 201, drawSeatedWalker(), { scale: 1.5 }),
     drawTimber('M268 202L240 124', 4, '#8A5A34'),
     [

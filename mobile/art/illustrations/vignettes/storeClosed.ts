@@ -2,7 +2,7 @@ import {
   BUSH,
   createGradient,
   CYPRESS,
-  darken,
+  darkenColor,
   drawAt,
   drawLantern,
   drawPath,
@@ -10,9 +10,9 @@ import {
   drawStroke,
   FERN,
   FLOWERS,
-  lighten,
+  lightenColor,
   type Markup,
-  repeat,
+  createSequence,
 } from '../../kit';
 import { traceSparkle } from '../../kit/outlines';
 import { CREAM, drawPlants, drawShadow, drawTimber, WOOD } from '../figures';
@@ -21,15 +21,15 @@ import { drawVignette } from './backdrop';
 const STRIPE_COUNT = 7;
 
 function drawAwning(): Markup {
-  return repeat(STRIPE_COUNT, (index) => {
+  return createSequence(STRIPE_COUNT, (index) => {
     const color = index % 2 === 0 ? '#E8583B' : CREAM;
     const [top, bottom] = [110 + index * 20, 89 + index * 26];
     return [
       drawPath(
         `M${top} 52h20L${bottom + 26} 88h-26Z`,
-        createGradient([darken(color, 0.12), color]),
+        createGradient([darkenColor(color, 0.12), color]),
       ),
-      drawPath(`M${bottom} 88h26v5a13 11 0 0 1-26 0Z`, darken(color, 0.14)),
+      drawPath(`M${bottom} 88h26v5a13 11 0 0 1-26 0Z`, darkenColor(color, 0.14)),
     ];
   });
 }
@@ -40,7 +40,7 @@ export function drawStoreClosed(): Markup {
     drawPlants(CYPRESS, '#35705F', '312,184,2.2 330,188,1.5'),
     drawShadow(176, 208, 104),
     drawRect(108, 86, 144, 76, '#5FA7A0'),
-    repeat(9, (index) => drawRect(108, 91 + index * 8, 144, 1.6, '#2F6E70')),
+    createSequence(9, (index) => drawRect(108, 91 + index * 8, 144, 1.6, '#2F6E70')),
     drawRect(
       108,
       86,
@@ -51,10 +51,10 @@ export function drawStoreClosed(): Markup {
         [1, '#1B2A44', 0],
       ]),
     ),
-    drawRect(104, 162, 152, 44, createGradient([darken(WOOD, 0.35), WOOD])),
-    repeat(7, (index) => drawRect(122 + index * 19, 162, 1.2, 44, darken(WOOD, 0.5))),
+    drawRect(104, 162, 152, 44, createGradient([darkenColor(WOOD, 0.35), WOOD])),
+    createSequence(7, (index) => drawRect(122 + index * 19, 162, 1.2, 44, darkenColor(WOOD, 0.5))),
     drawTimber('M106 204V90M254 204V90', 8),
-    drawTimber('M96 162H264', 8, lighten(WOOD, 0.2)),
+    drawTimber('M96 162H264', 8, lightenColor(WOOD, 0.2)),
     drawAwning(),
     drawTimber('M106 51H254', 6),
     drawAt(

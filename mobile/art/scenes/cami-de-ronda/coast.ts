@@ -43,7 +43,7 @@ function drawGranite(random: kit.Random, width: number, height: number, color: s
       kit.drawPolygon(kit.movePoints(outline, width * 0.3, -height * 0.06), color),
       kit.drawPolygon(
         kit.movePoints(outline, width * 0.2, -height * 0.76),
-        kit.lighten(color, 0.3),
+        kit.lightenColor(color, 0.3),
       ),
       kit.drawStroke(
         `M${width * 0.2} ${-height * 0.66}l-1.5 ${height * 0.3}l2 ${height * 0.2}`,
@@ -60,7 +60,7 @@ function drawGranite(random: kit.Random, width: number, height: number, color: s
 export function paintRocks(canvas: kit.Canvas, rocks: number[][], colors = GRANITE_COLORS): void {
   const { random } = canvas;
   const sorted = [...rocks].sort((first, second) => first[1] - second[1]);
-  kit.paint(canvas, 'ground', [
+  kit.paintLayer(canvas, 'ground', [
     sorted.map(([x, y, width]) =>
       kit.drawSoftEllipse(x, y + 2, width * 1.7, width * 0.9, '#5fe6d6', 0.5),
     ),
@@ -76,11 +76,11 @@ export function paintRocks(canvas: kit.Canvas, rocks: number[][], colors = GRANI
 function paintShallows(canvas: kit.Canvas, shore: kit.Pair[]): void {
   const { random } = canvas;
   const shoreline = kit.traceLine(kit.movePoints(shore, 0, 12));
-  const bands = kit.repeat(12, (_, ratio) =>
+  const bands = kit.createSequence(12, (_, ratio) =>
     kit.drawStroke(
       shoreline,
       kit.sampleColors(['#169cc8', '#1cc4cc', '#4fe0d0', '#a8f4dc'], ratio),
-      kit.interpolate(140, 20, ratio ** 0.8),
+      kit.interpolateValue(140, 20, ratio ** 0.8),
       0.34,
     ),
   );
@@ -94,7 +94,7 @@ function paintShallows(canvas: kit.Canvas, shore: kit.Pair[]): void {
     kit.drawStroke(`M${x} ${y + 8}q2.5 -1.6 5 0t5 0`, FOAM_COLOR, 0.6, random.between(0.1, 0.55)),
   );
   const sea = `M0 ${canvas.horizonY}H${SCENE_WIDTH}V${canvas.height}H0Z`;
-  kit.paint(canvas, 'ground', kit.drawClipped(sea, [bands, seagrass, glints]));
+  kit.paintLayer(canvas, 'ground', kit.drawClipped(sea, [bands, seagrass, glints]));
 }
 
 function paintBeach(canvas: kit.Canvas, shore: kit.Pair[]): void {
@@ -104,7 +104,7 @@ function paintBeach(canvas: kit.Canvas, shore: kit.Pair[]): void {
     kit.offsetLine(shore, (_, ratio) => -16 * Math.sin(ratio * Math.PI) ** 0.4),
   );
   kit.markSurface(canvas, 'blocked', getSand(38));
-  kit.paint(canvas, 'ground', [
+  kit.paintLayer(canvas, 'ground', [
     kit.drawStroke(surf, FOAM_COLOR, 1, 0.75, '26 6 10 5'),
     kit.drawPolygon(getSand(25), FOAM_COLOR, 0.9),
     kit.drawPolygon(getSand(21), '#f0d6a0'),
@@ -119,11 +119,11 @@ function paintInlandHills(canvas: kit.Canvas, land: kit.Pair[]): void {
     [0.5, '#6c9448', 0.35],
     [1, '#6c9448', 0],
   ]);
-  const flanks = kit.repeat((canvas.height - canvas.horizonY) / 130, (index) => {
+  const flanks = kit.createSequence((canvas.height - canvas.horizonY) / 130, (index) => {
     const y = canvas.horizonY + 16 + index * 130;
     return kit.drawPath(`M-20 ${y}q70 -26 150 14t250 70v50H-20Z`, fill);
   });
-  kit.paint(canvas, 'ground', kit.drawClipped(kit.tracePolygon(land), flanks));
+  kit.paintLayer(canvas, 'ground', kit.drawClipped(kit.tracePolygon(land), flanks));
 }
 
 /** Paints the shallows, cliffs, land and beaches. Call it after `paintSea`. */
@@ -138,8 +138,8 @@ export function paintCoast(canvas: kit.Canvas, { shoreline, beaches, harbour }: 
     if (!rockyShore.includes(shore[index]) || index % 2 === 0) return [];
     const southward = kit.getRatio(shore[index][0] - x, -4, 4);
     const scale = kit.getScale(canvas, y);
-    const height = kit.interpolate(11, 40, southward) * scale * random.between(0.8, 1.15);
-    const footY = y + height * kit.interpolate(0.2, 0.8, southward);
+    const height = kit.interpolateValue(11, 40, southward) * scale * random.between(0.8, 1.15);
+    const footY = y + height * kit.interpolateValue(0.2, 0.8, southward);
     const boulder = random.between(7, 15) * scale;
     return [
       [x + 2, footY, random.between(17, 25) * scale, height],
@@ -155,7 +155,7 @@ export function paintCoast(canvas: kit.Canvas, { shoreline, beaches, harbour }: 
   paintShallows(canvas, shore);
   paintRocks(canvas, cliffs);
   kit.markSurface(canvas, 'land', land);
-  kit.paint(canvas, 'ground', [
+  kit.paintLayer(canvas, 'ground', [
     kit.drawPolygon(land, kit.createGradient(LAND_COLORS)),
     kit.drawMottling(canvas, land, '#d8b474'),
     kit.drawMottling(canvas, land, '#86a052'),
@@ -167,7 +167,7 @@ export function paintCoast(canvas: kit.Canvas, { shoreline, beaches, harbour }: 
       shore.filter(([, y]) => y >= top && y <= bottom),
     );
   const rim = rockyShore.filter(() => random.chance(0.55));
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'ground',
     rim.map(([x, y]) =>

@@ -15,7 +15,7 @@ function drawChurch(style: kit.BuildingStyle, top: kit.RoofShape | 'battlements'
   return [
     kit.drawAt(19, 0, kit.drawTower(16, 52, top, style)),
     kit.drawGabledHall(26, 26, 20, style),
-    kit.drawCircle(0, -22, 4.4, kit.lighten(style.wall)),
+    kit.drawCircle(0, -22, 4.4, kit.lightenColor(style.wall)),
     kit.drawCircle(0, -22, 3.2, style.window),
     kit.drawArch(0, 0, 8, 13, style.window),
   ];
@@ -77,7 +77,7 @@ export function drawPalamos(): kit.Landmark {
     ),
     kit.drawPath('M-76 -5H92L104 14H88L80 3H-76Z', '#f6e6c8'),
     kit.drawPath('M-76 3H80L88 14H104V21H87L79 10H-76Z', '#b8907c'),
-    kit.repeat(10, (index) => kit.drawCircle(-68 + index * 15.5, 6, 1.7, '#4a4058')),
+    kit.createSequence(10, (index) => kit.drawCircle(-68 + index * 15.5, 6, 1.7, '#4a4058')),
     [-40, -14, 44].map((x, index) =>
       kit.drawPath(`M${x - 8} 1q3 -8 8 -5t9 5Z`, DOOR_COLORS[index]),
     ),

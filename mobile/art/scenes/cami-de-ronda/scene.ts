@@ -44,7 +44,7 @@ const PINE: kit.Species = {
         '#7a4636',
         1.7,
       ),
-      kit.drawFoliage(random, lean - 6, -24, 11, 6, kit.darken(color, 0.1)),
+      kit.drawFoliage(random, lean - 6, -24, 11, 6, kit.darkenColor(color, 0.1)),
       kit.drawFoliage(random, lean + 3, -27, 14, 7.5, color),
     ];
   },
@@ -61,7 +61,7 @@ const AGAVE: kit.Species = {
         0,
         kit.drawPath(
           'M-1.5 0Q-2.6 -6 0 -12Q2.6 -6 1.5 0Z',
-          rotation > 0 ? kit.lighten(color) : color,
+          rotation > 0 ? kit.lightenColor(color) : color,
         ),
         { rotation },
       ),
@@ -98,7 +98,7 @@ function paintNoon(canvas: kit.Canvas): void {
 /** Places boats given as `x,y,scale`. */
 function placeBoats(canvas: kit.Canvas, rows: string, hasSail: boolean): void {
   parseRows(rows).forEach(([x, y, scale], index) =>
-    kit.place(canvas, x, y, drawLlagut(ACCENT_COLORS[index % 3], hasSail), {
+    kit.placeSprite(canvas, x, y, drawLlagut(ACCENT_COLORS[index % 3], hasSail), {
       scale,
       hazeFactor: 0.2,
     }),
@@ -108,7 +108,9 @@ function placeBoats(canvas: kit.Canvas, rows: string, hasSail: boolean): void {
 function placeParasols(canvas: kit.Canvas, points: string): void {
   kit
     .parsePoints(points)
-    .forEach(([x, y], index) => kit.place(canvas, x, y, drawParasol(ACCENT_COLORS[index % 3])));
+    .forEach(([x, y], index) =>
+      kit.placeSprite(canvas, x, y, drawParasol(ACCENT_COLORS[index % 3])),
+    );
 }
 
 function paintFarmland(canvas: kit.Canvas): void {
@@ -129,7 +131,7 @@ function paintFarmland(canvas: kit.Canvas): void {
 
 function scatterPlants(canvas: kit.Canvas, top: number): void {
   const range: kit.Pair = [top, canvas.height - 50];
-  kit.scatter(canvas, PINE, {
+  kit.scatterSpecies(canvas, PINE, {
     colors: PINE_COLORS,
     range,
     spacing: 29,
@@ -137,7 +139,7 @@ function scatterPlants(canvas: kit.Canvas, top: number): void {
     edgeBias: 0.3,
     clusterSize: 120,
   });
-  kit.scatter(canvas, kit.BUSH, {
+  kit.scatterSpecies(canvas, kit.BUSH, {
     colors: ['#5c9448', '#7ca44c'],
     range,
     spacing: 32,
@@ -145,8 +147,8 @@ function scatterPlants(canvas: kit.Canvas, top: number): void {
     clusterSize: 70,
     scale: 0.8,
   });
-  kit.scatter(canvas, AGAVE, { colors: ['#4f9c94'], range, spacing: 52, coverage: 0.42 });
-  kit.scatter(canvas, kit.createFloweringShrub('#4f8a4a'), {
+  kit.scatterSpecies(canvas, AGAVE, { colors: ['#4f9c94'], range, spacing: 52, coverage: 0.42 });
+  kit.scatterSpecies(canvas, kit.createFloweringShrub('#4f8a4a'), {
     colors: ['#f0509c', '#ffd640'],
     range,
     spacing: 44,
@@ -192,7 +194,7 @@ function paintMap(canvas: kit.Canvas): void {
     );
   }
   parseRows('192,1356 244,1346 282,1372').forEach(([x, y], index) =>
-    kit.place(canvas, x, y, drawTrawler(ACCENT_COLORS[index])),
+    kit.placeSprite(canvas, x, y, drawTrawler(ACCENT_COLORS[index])),
   );
   placeBoats(
     canvas,

@@ -29,7 +29,7 @@ function drawLancet(
 function drawOpenworkSpire(width: number, height: number, color: string): kit.Markup {
   return [
     kit.drawRoof('pyramid', width, height, color),
-    kit.repeat(7, (index) => {
+    kit.createSequence(7, (index) => {
       const y = (-height * (index + 0.6)) / 8;
       const reach = (width / 2) * (1 + y / height);
       return [-1, 1].map((side) => [
@@ -58,7 +58,7 @@ function drawGothicTower(
     [-14, 10].map((pinnacleX) =>
       kit.drawAt(pinnacleX, -height, kit.drawRoof('spire', 4, 13, style.wall)),
     ),
-    drawLancet(0, 0, 12, 20, kit.darken(style.wall, 0.25)),
+    drawLancet(0, 0, 12, 20, kit.darkenColor(style.wall, 0.25)),
     drawLancet(0, 0, 7, 14),
   ]);
 }
@@ -68,8 +68,8 @@ function drawGothicFront(
   glassColors: string[],
   style: kit.BuildingStyle,
 ): kit.Markup {
-  const petals = (radius: number, size: number, phase: number): kit.Markup =>
-    kit.repeat(12, (index) =>
+  const drawPetals = (radius: number, size: number, phase: number): kit.Markup =>
+    kit.createSequence(12, (index) =>
       kit.drawAt(
         0,
         -41,
@@ -97,11 +97,11 @@ function drawGothicFront(
     kit.drawBlock(36, 60, 0, style),
     kit.drawAt(0, -60, kit.drawRoof('pyramid', 30, 13, style.wall)),
     [-59, -25].map((y) => kit.drawCornice(0, y, 36, style.wall)),
-    kit.drawCircle(0, -41, roseRadius + 1.6, kit.lighten(style.wall)),
+    kit.drawCircle(0, -41, roseRadius + 1.6, kit.lightenColor(style.wall)),
     kit.drawCircle(0, -41, roseRadius, '#39345c'),
-    petals(roseRadius * 0.72, roseRadius * 0.24, 0),
-    petals(roseRadius * 0.3, roseRadius * 0.13, 1),
-    drawLancet(0, 0, 19, 24, kit.darken(style.wall, 0.25)),
+    drawPetals(roseRadius * 0.72, roseRadius * 0.24, 0),
+    drawPetals(roseRadius * 0.3, roseRadius * 0.13, 1),
+    drawLancet(0, 0, 19, 24, kit.darkenColor(style.wall, 0.25)),
     drawLancet(0, 0, 11, 17),
   ];
 }

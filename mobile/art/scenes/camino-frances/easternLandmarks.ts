@@ -78,7 +78,7 @@ function drawPamplona(): kit.Landmark {
         'M-64 -22L-42 -16L-30 -20H30L42 -16L64 -22L68 -4L42 5L28 0H-28L-42 5L-68 -4Z',
         wall,
       ),
-      kit.drawPath('M-64 -22L-42 -16V5L-68 -4ZM30 -20L42 -16V5L28 0Z', kit.darken(wall, 0.32)),
+      kit.drawPath('M-64 -22L-42 -16V5L-68 -4ZM30 -20L42 -16V5L28 0Z', kit.darkenColor(wall, 0.32)),
       kit.drawStroke('M-64 -22L-42 -16L-30 -20H30L42 -16L64 -22', '#6f9c50', 2.4),
       kit.drawAt(0, 1, [drawRampart(20, 23, LIMESTONE), kit.drawArch(0, 0, 9, 15, OPENING)]),
       kit.drawPath('M-4.5 1h9l3 9h-15Z', '#96653f'),
@@ -114,7 +114,10 @@ function drawEstella(random: kit.Random): kit.Landmark {
       kit.drawPath('M8 -22H24L14 4H-14Z', '#fbeed6'),
       kit.drawStroke(
         kit
-          .repeat(8, (_, ratio) => `M${7 - ratio * 19} ${-20 + ratio * 22}h${16 + ratio * 10}`)
+          .createSequence(
+            8,
+            (_, ratio) => `M${7 - ratio * 19} ${-20 + ratio * 22}h${16 + ratio * 10}`,
+          )
           .join(''),
         '#b89c74',
         0.9,

@@ -49,7 +49,7 @@ function drawCastrojeriz(): kit.Landmark {
       kit.drawAt(2, -60, [
         drawRampart(36, 12, LIMESTONE),
         kit.drawPath('M-8 -10V-30h7v4h5v-2h5v8h3v10Z', LIMESTONE.wall),
-        kit.drawRect(-12, -28, 4, 18, kit.darken(LIMESTONE.wall, 0.34)),
+        kit.drawRect(-12, -28, 4, 18, kit.darkenColor(LIMESTONE.wall, 0.34)),
         kit.drawArch(0, -16, 3, 6, OPENING),
       ]),
       kit.drawAt(38, -2, kit.drawTower(14, 32, 'pyramid', SANDSTONE)),
@@ -156,7 +156,7 @@ export function drawSanMartin(random: kit.Random): kit.Landmark {
         kit.drawRect(-21, -58, 42, 4.4, '#5c94b8'),
         kit.drawAt(0, -58, kit.drawRoof('dome', 42, 8, '#fbf8f0')),
       ]),
-      kit.repeat(15, (index) =>
+      kit.createSequence(15, (index) =>
         kit.drawAt(index * 7.6 - 54, random.between(3, 6), [
           kit.drawStroke(
             'M0 0V-15M0 -4q-3 -4 -5 -2M0 -7q3 -4 5 -2M0 -10q-2 -4 -4 -3',

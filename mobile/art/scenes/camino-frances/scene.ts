@@ -96,7 +96,7 @@ function placeWayside(canvas: kit.Canvas): void {
     kit.placeEach(
       canvas,
       kit.POPLAR,
-      kit.repeat(7, (index): kit.Pair => [
+      kit.createSequence(7, (index): kit.Pair => [
         x + index * 21 + canvas.random.between(-4, 4),
         y + index,
       ]),
@@ -118,18 +118,18 @@ function placeWayside(canvas: kit.Canvas): void {
 function paintMap(canvas: kit.Canvas): void {
   paintTwilight(canvas, 130);
   paintTerrain(canvas);
-  kit.paint(canvas, 'ground', kit.drawStroke(kit.traceLine(canvas.road), '#7c8448', 20, 0.4));
+  kit.paintLayer(canvas, 'ground', kit.drawStroke(kit.traceLine(canvas.road), '#7c8448', 20, 0.4));
   kit.paintRoad(canvas, { colors: ['#f4e8d4', '#fff2d4', '#f6e4bc'], widths: [10, 14] });
   LANDMARKS.forEach((drawLandmark, index) =>
     kit.placeLandmark(canvas, index, drawLandmark(canvas.random), { shadowWidth: 84 }),
   );
   for (const [x, y] of canvas.landmarks.slice(-6)) {
-    kit.paint(canvas, 'shadows', kit.drawSoftEllipse(x, y + 34, 96, 40, '#ffd888', 0.55));
+    kit.paintLayer(canvas, 'shadows', kit.drawSoftEllipse(x, y + 34, 96, 40, '#ffd888', 0.55));
   }
   kit.markClearing(canvas, 96, 2640, 60, 18);
   placeWayside(canvas);
   for (const [species, colors, range, spacing, coverage] of VEGETATION) {
-    kit.scatter(canvas, species, {
+    kit.scatterSpecies(canvas, species, {
       colors,
       range,
       spacing,

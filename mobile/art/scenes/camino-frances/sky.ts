@@ -12,12 +12,12 @@ export function paintTwilight(canvas: kit.Canvas, footX: number): void {
   ]);
   kit.paintStars(canvas, 60);
   const length = horizonY * 1.3;
-  const stars = kit.repeat(260, () => {
+  const stars = kit.createSequence(260, () => {
     const ratio = random.between(0.3, 1);
     const offset = (random.between(-1, 1) + random.between(-1, 1)) * 30 * ratio;
     return kit.drawCircle(offset, -ratio * length, random.between(0.25, 0.75), '#ffffff', ratio);
   });
-  const dust = kit.repeat(9, (index, ratio) =>
+  const dust = kit.createSequence(9, (index, ratio) =>
     kit.drawSoftEllipse(
       random.between(-10, 10),
       -length * (0.4 + ratio * 0.6),
@@ -27,7 +27,7 @@ export function paintTwilight(canvas: kit.Canvas, footX: number): void {
       0.3,
     ),
   );
-  kit.paint(canvas, 'sky', [
+  kit.paintLayer(canvas, 'sky', [
     kit.drawAt(footX, horizonY, [dust, stars], { rotation: 32 }),
     kit.drawSoftEllipse(195, horizonY, 220, 70, '#fff4c8', 0.9),
   ]);

@@ -39,7 +39,7 @@ function paintMeseta(canvas: kit.Canvas, top: number, bottom: number): void {
   const { random } = canvas;
   const stripCount = 26;
   const height = (bottom - top) / stripCount;
-  kit.repeat(stripCount, (row) => {
+  kit.createSequence(stripCount, (row) => {
     const y = top + row * height;
     const getPoint = (x: number, depth: number): kit.Pair => [
       x + (x - 196) * depth * 0.008,
@@ -50,31 +50,33 @@ function paintMeseta(canvas: kit.Canvas, top: number, bottom: number): void {
       const left = edges[column];
       const color = random.pick(MESETA_COLORS);
       const sampleLine = (depth: number): kit.Pair[] =>
-        kit.repeat(8, (_, ratio) => getPoint(kit.interpolate(left, right, ratio), depth));
-      const furrows = kit.repeat((right - left) / 8, (_, ratio) =>
+        kit.createSequence(8, (_, ratio) =>
+          getPoint(kit.interpolateValue(left, right, ratio), depth),
+        );
+      const furrows = kit.createSequence((right - left) / 8, (_, ratio) =>
         kit.traceLine(
-          [0, height].map((depth) => getPoint(kit.interpolate(left, right, ratio), depth)),
+          [0, height].map((depth) => getPoint(kit.interpolateValue(left, right, ratio), depth)),
         ),
       );
-      kit.paint(canvas, 'ground', [
+      kit.paintLayer(canvas, 'ground', [
         kit.drawPolygon(
           [...sampleLine(0), ...sampleLine(height + 14).reverse()],
-          kit.createGradient([kit.lighten(color, 0.14), kit.darken(color, 0.06)]),
+          kit.createGradient([kit.lightenColor(color, 0.14), kit.darkenColor(color, 0.06)]),
         ),
         random.chance(0.5)
-          ? kit.drawStroke(furrows.join(''), kit.darken(color, 0.3), 1.8, 0.2)
+          ? kit.drawStroke(furrows.join(''), kit.darkenColor(color, 0.3), 1.8, 0.2)
           : '',
         kit.drawStroke(kit.traceLine(sampleLine(0)), '#9c8c40', 1.2, 0.5),
       ]);
     });
   });
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'ground',
-    kit.repeat(7, (index, ratio) =>
+    kit.createSequence(7, (index, ratio) =>
       kit.drawSoftEllipse(
         index % 2 === 0 ? 50 : 340,
-        kit.interpolate(top + 60, bottom, ratio),
+        kit.interpolateValue(top + 60, bottom, ratio),
         190,
         56,
         '#6c4c60',
@@ -116,12 +118,12 @@ function paintRivers(canvas: kit.Canvas): void {
     ['-30,2896 60,2908 130,2898 196,2916 270,2934 340,2920 420,2936', 2916],
   ] as const) {
     kit.paintRiver(canvas, kit.parsePoints(course), [17, 22], RIVER);
-    kit.paint(canvas, 'ground', [
+    kit.paintLayer(canvas, 'ground', [
       kit.drawRect(180, y - 16, 28, 37, canvas.shadowColor, 0.4),
       kit.drawRect(184, y - 19, 24, 38, '#b09878'),
     ]);
     for (const x of [186, 206]) {
-      kit.place(canvas, x, y + 19, [
+      kit.placeSprite(canvas, x, y + 19, [
         kit.drawStroke('M-1 0V-38', '#8c745c', 3.6),
         kit.drawStroke('M0 -2V-40', '#f0e0c0', 3),
       ]);
@@ -152,7 +154,7 @@ function paintGreens(canvas: kit.Canvas, indexes: number[]): void {
       [0.74, '#94a450'],
       [1, '#94a450', 0],
     ]);
-    kit.paint(canvas, 'ground', kit.drawEllipse(x + 4, y + 34, 92, 36, fill));
+    kit.paintLayer(canvas, 'ground', kit.drawEllipse(x + 4, y + 34, 92, 36, fill));
   }
 }
 
@@ -170,7 +172,7 @@ function paintGalicia(canvas: kit.Canvas): void {
     amplitude: 30,
     valleyMist: 0.12,
     decorate: (hill, index) => {
-      if (index < 3) kit.paintTreeline(canvas, hill, kit.darken(hill.color, 0.2), 'round');
+      if (index < 3) kit.paintTreeline(canvas, hill, kit.darkenColor(hill.color, 0.2), 'round');
       else
         kit.paintFields(canvas, hill, {
           fromX: index % 2 === 0 ? -40 : 280,
@@ -180,7 +182,7 @@ function paintGalicia(canvas: kit.Canvas): void {
         });
     },
   });
-  kit.paint(canvas, 'ground', [
+  kit.paintLayer(canvas, 'ground', [
     kit.drawRect(
       0,
       1250,
@@ -200,7 +202,7 @@ function paintGalicia(canvas: kit.Canvas): void {
     true,
     3,
   );
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'ground',
     kit.drawPolygon(

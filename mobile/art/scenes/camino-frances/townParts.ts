@@ -31,8 +31,8 @@ export function drawPortal(x: number, width: number, style: kit.BuildingStyle): 
       0,
       width * 1.6,
       width * 1.9,
-      kit.darken(style.wall, 0.22),
-      kit.lighten(style.wall),
+      kit.darkenColor(style.wall, 0.22),
+      kit.lightenColor(style.wall),
     ),
     kit.drawArch(x, 0, width, width * 1.55, '#633c30'),
   ];
@@ -56,7 +56,7 @@ export function drawNave(
 export function drawBellGable(height: number, style: kit.BuildingStyle): kit.Markup {
   return [
     kit.drawBlock(22, height, 4, style),
-    kit.drawPath(`M-11 ${0.4 - height}l5 -5v-9l6 -6l6 6v9l5 5Z`, kit.lighten(style.wall, 0.1)),
+    kit.drawPath(`M-11 ${0.4 - height}l5 -5v-9l6 -6l6 6v9l5 5Z`, kit.lightenColor(style.wall, 0.1)),
     [
       [-5, 13],
       [5, 13],
@@ -79,7 +79,7 @@ export function drawTieredTower(
 ): kit.Markup {
   if (tierCount === 0) {
     return [
-      kit.drawRoof('dome', width + 3, width * 0.9, kit.darken(style.wall, 0.1)),
+      kit.drawRoof('dome', width + 3, width * 0.9, kit.darkenColor(style.wall, 0.1)),
       kit.drawCross(0, -width * 0.85, 7, OPENING),
     ];
   }
@@ -93,7 +93,7 @@ export function drawTieredTower(
         width * 0.28,
         width * 0.52,
         OPENING,
-        kit.lighten(style.wall),
+        kit.lightenColor(style.wall),
       ),
     ]),
     kit.drawCornice(0, -height + 1, width + 3, style.wall),
@@ -144,18 +144,18 @@ export function drawBridge(
   const half = span / 2;
   const bay = (span - 8) / archCount;
   const deck = `M${-half} -10L0 ${-10 - rise}L${half} -10`;
-  const arches = kit.repeat(archCount, (index) => {
+  const arches = kit.createSequence(archCount, (index) => {
     const x = half - 4 - bay * (index + 0.5);
     const radius = bay / 2 - 2;
     return `H${x + radius}a${radius} ${4 + rise * (1 - Math.abs(x) / half) * 0.9} 0 0 0 ${-2 * radius} 0`;
   });
   const face = `${deck}V0${arches.join('')}H${-half}Z`;
   return [
-    kit.drawAt(0, 0, kit.drawPath(face, kit.darken(color, 0.5), 0.3), { rotation: 180 }),
-    kit.drawAt(-1.6, -2, kit.drawPath(face, kit.darken(color, 0.42))),
-    kit.drawPath(face, kit.createGradient([kit.lighten(color, 0.1), color])),
+    kit.drawAt(0, 0, kit.drawPath(face, kit.darkenColor(color, 0.5), 0.3), { rotation: 180 }),
+    kit.drawAt(-1.6, -2, kit.drawPath(face, kit.darkenColor(color, 0.42))),
+    kit.drawPath(face, kit.createGradient([kit.lightenColor(color, 0.1), color])),
     kit.drawClipped(face, kit.drawMasonry(span, rise + 10, color)),
-    kit.drawStroke(deck, kit.lighten(color, 0.35), 1.6),
+    kit.drawStroke(deck, kit.lightenColor(color, 0.35), 1.6),
   ];
 }
 

@@ -38,7 +38,7 @@ export function drawCruzDeFerro(random: kit.Random): kit.Landmark {
         [-2, 7],
         [3, 7],
       ].map(([y, count]) =>
-        kit.repeat(count, (_, ratio) =>
+        kit.createSequence(count, (_, ratio) =>
           kit.drawAt(
             (ratio - 0.5) * count * 7,
             y,
@@ -97,9 +97,16 @@ function drawPalloza(x: number, y: number, scale: number): kit.Markup {
       kit.drawRect(2, -8, 6, 10, kit.toEmissive('#ffc868')),
       kit.drawPath(
         'M-22 -10Q-10 -22 -2 -33H2Q10 -22 22 -10Q0 -5 -22 -10Z',
-        kit.createGradient([kit.darken(thatch, 0.4), thatch, kit.lighten(thatch, 0.2)], 'right'),
+        kit.createGradient(
+          [kit.darkenColor(thatch, 0.4), thatch, kit.lightenColor(thatch, 0.2)],
+          'right',
+        ),
       ),
-      kit.drawStroke('M-15 -16Q0 -12 15 -16M-9 -23Q0 -20 9 -23', kit.darken(thatch, 0.35), 0.7),
+      kit.drawStroke(
+        'M-15 -16Q0 -12 15 -16M-9 -23Q0 -20 9 -23',
+        kit.darkenColor(thatch, 0.35),
+        0.7,
+      ),
     ],
     { scale },
   );

@@ -22,12 +22,12 @@ export function paintCoast(canvas: kit.Canvas): void {
     [44, 612, 11, 8],
     [104, 640, 12, 9],
   ]) {
-    kit.paint(canvas, 'ground', kit.drawEllipse(x, y, width * 0.85, 3.6, foamColor, 0.7));
-    kit.place(canvas, x, y, kit.drawRock(canvas.random, width, height, '#b8957c'));
+    kit.paintLayer(canvas, 'ground', kit.drawEllipse(x, y, width * 0.85, 3.6, foamColor, 0.7));
+    kit.placeSprite(canvas, x, y, kit.drawRock(canvas.random, width, height, '#b8957c'));
   }
-  kit.place(canvas, 52, 400, kit.drawBoat('#8c4a3c', '#fff6e2'), { scale: 0.7 });
-  kit.place(canvas, 42, 680, kit.drawBoat('#2f5f8c', '#fff6e2'), { scale: 0.9 });
-  kit.place(canvas, 88, 776, kit.drawBoat('#d1483a'), { scale: 0.8 });
-  kit.place(canvas, 148, 782, kit.drawBoat('#f0c04a'), { scale: 0.7 });
+  kit.placeSprite(canvas, 52, 400, kit.drawBoat('#8c4a3c', '#fff6e2'), { scale: 0.7 });
+  kit.placeSprite(canvas, 42, 680, kit.drawBoat('#2f5f8c', '#fff6e2'), { scale: 0.9 });
+  kit.placeSprite(canvas, 88, 776, kit.drawBoat('#d1483a'), { scale: 0.8 });
+  kit.placeSprite(canvas, 148, 782, kit.drawBoat('#f0c04a'), { scale: 0.7 });
   kit.paintBirds(canvas, 30, 462, 3, '#ffffff');
 }

@@ -19,10 +19,10 @@ import {
   drawStroke,
   drawTower,
   type Landmark,
-  lighten,
+  lightenColor,
   type Markup,
   type Random,
-  repeat,
+  createSequence,
   toEmissive,
 } from '../../kit';
 
@@ -37,7 +37,7 @@ export function drawNegreira(): Landmark {
   const gallery = [
     drawBlock(62, 36, 0, STONE_AND_TILE),
     drawAt(0, -36, drawBattlements(62, GRANITE)),
-    drawArcade(0, 0, 60, 3, 18, '#5f7048', lighten(GRANITE)),
+    drawArcade(0, 0, 60, 3, 18, '#5f7048', lightenColor(GRANITE)),
     drawArcade(0, -25, 56, 5, 7, OPENING),
     drawCornice(0, -22, 62, GRANITE),
   ];
@@ -69,8 +69,8 @@ export function drawCorcubion(): Landmark {
     drawAt(x, 0, [
       drawHouse(21, height, { ...WHITE_AND_TILE, wall }),
       drawRect(-9.5, -height + 2, 19, height - 11, '#ffffff'),
-      repeat((height - 11) / 8, (row) =>
-        repeat(5, (column) =>
+      createSequence((height - 11) / 8, (row) =>
+        createSequence(5, (column) =>
           drawRect(-8.4 + column * 3.5, -height + 3.4 + row * 8, 2.6, 5, '#7fa9bd'),
         ),
       ),
@@ -119,7 +119,7 @@ export function drawMuxia(random: Random): Landmark {
   const style = { ...STONE_AND_TILE, wall: '#e0c9a2' };
   const church = [
     drawGabledHall(32, 30, 44, style),
-    drawArch(0, 0, 8, 14, '#3d6b5a', lighten(GRANITE)),
+    drawArch(0, 0, 8, 14, '#3d6b5a', lightenColor(GRANITE)),
     drawCircle(0, -25, 3, OPENING),
     [-19, 19].map((x) =>
       drawAt(x, 0, [

@@ -8,7 +8,7 @@ import {
   WHITE_AND_TILE,
 } from './wayside';
 import {
-  darken,
+  darkenColor,
   drawArcade,
   drawArch,
   drawAt,
@@ -30,10 +30,10 @@ import {
   drawSmoke,
   drawStroke,
   type Landmark,
-  lighten,
+  lightenColor,
   type Markup,
   type Random,
-  repeat,
+  createSequence,
 } from '../../kit';
 
 function drawPortal(width: number, height: number): Markup {
@@ -43,7 +43,7 @@ function drawPortal(width: number, height: number): Markup {
       0,
       width * scale,
       height + (width * (scale - 1)) / 2,
-      [lighten(GRANITE), darken(GRANITE, 0.25), GRANITE, '#6b3f30'][index],
+      [lightenColor(GRANITE), darkenColor(GRANITE, 0.25), GRANITE, '#6b3f30'][index],
     ),
   );
 }
@@ -83,19 +83,19 @@ export function drawSarria(random: Random): Landmark {
 export function drawPortomarin(): Landmark {
   const church = [
     drawBlock(36, 52, 26, STONE_AND_SLATE),
-    drawAt(-31, -52, drawBattlements(26, darken(GRANITE, 0.34))),
+    drawAt(-31, -52, drawBattlements(26, darkenColor(GRANITE, 0.34))),
     drawAt(0, -52, drawBattlements(36, GRANITE)),
-    drawArcade(-31, -16, 22, 3, 26, darken(GRANITE, 0.5)),
+    drawArcade(-31, -16, 22, 3, 26, darkenColor(GRANITE, 0.5)),
     [-15, 15].map((x) =>
       drawAt(x, 0, [
         drawBlock(7, 59, 1.2, STONE_AND_SLATE),
         drawAt(0, -59, drawBattlements(8, GRANITE)),
       ]),
     ),
-    drawCircle(0, -36, 9.6, lighten(GRANITE)),
+    drawCircle(0, -36, 9.6, lightenColor(GRANITE)),
     drawCircle(0, -36, 7.8, '#4b5670'),
-    repeat(8, (index) =>
-      drawAt(0, -36, drawStroke('M0 -2.6V-7.6M-1 -2.6h2', lighten(GRANITE), 0.9), {
+    createSequence(8, (index) =>
+      drawAt(0, -36, drawStroke('M0 -2.6V-7.6M-1 -2.6h2', lightenColor(GRANITE), 0.9), {
         rotation: index * 45,
       }),
     ),
@@ -139,7 +139,7 @@ export function drawArzua(): Landmark {
     drawRect(-12, -7, 24, 5, '#96653f'),
     [-5, 5].map((x) => drawCheese(x, -9)),
     drawCheese(0, -12.6),
-    repeat(6, (index) =>
+    createSequence(6, (index) =>
       drawPath(
         `M${index * 4.6 - 13.8} -23h4.6v5a2.3 2.3 0 0 1 -4.6 0Z`,
         index % 2 === 0 ? '#fff6e2' : '#3f7fb0',

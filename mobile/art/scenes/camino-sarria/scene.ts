@@ -95,79 +95,79 @@ function paintCountryside(canvas: kit.Canvas): void {
 }
 
 function scatterVegetation(canvas: kit.Canvas): void {
-  kit.scatter(canvas, kit.UMBRELLA_PINE, {
+  kit.scatterSpecies(canvas, kit.UMBRELLA_PINE, {
     colors: ['#33704a', '#3f7a42'],
     range: [440, 770],
     spacing: 32,
     coverage: 0.36,
     edgeBias: 0.6,
   });
-  kit.scatter(canvas, MOOR_SHRUB, {
+  kit.scatterSpecies(canvas, MOOR_SHRUB, {
     colors: ['#f4cf3e', '#c58ac0'],
     range: [350, 830],
     spacing: 19,
     coverage: 0.3,
     clusterSize: 110,
   });
-  kit.scatter(canvas, kit.BOULDER, {
+  kit.scatterSpecies(canvas, kit.BOULDER, {
     colors: ['#cdb79c'],
     range: [345, 800],
     spacing: 40,
     coverage: 0.3,
     clusterSize: 60,
   });
-  kit.scatter(canvas, kit.OAK, {
+  kit.scatterSpecies(canvas, kit.OAK, {
     colors: OAK_COLORS,
     range: [860, 1430],
     spacing: 25,
     coverage: 0.42,
     edgeBias: 0.5,
   });
-  kit.scatter(canvas, kit.EUCALYPTUS, {
+  kit.scatterSpecies(canvas, kit.EUCALYPTUS, {
     colors: ['#5d9478', '#4f8870', '#74a47c'],
     range: [1450, 1630],
     spacing: 25,
     coverage: 0.6,
     edgeBias: 0.6,
   });
-  kit.scatter(canvas, kit.OAK, {
+  kit.scatterSpecies(canvas, kit.OAK, {
     colors: OAK_COLORS,
     range: [1630, 2450],
     spacing: 27,
     coverage: 0.46,
     edgeBias: 0.55,
   });
-  kit.scatter(canvas, kit.OAK, {
+  kit.scatterSpecies(canvas, kit.OAK, {
     colors: AUTUMN_COLORS,
     range: [860, 2400],
     spacing: 84,
     coverage: 0.5,
   });
-  kit.scatter(canvas, kit.BUSH, {
+  kit.scatterSpecies(canvas, kit.BUSH, {
     colors: OAK_COLORS,
     range: [840, 2420],
     spacing: 46,
     coverage: 0.5,
   });
-  kit.scatter(canvas, MOOR_SHRUB, {
+  kit.scatterSpecies(canvas, MOOR_SHRUB, {
     colors: ['#f4cf3e', '#c58ac0'],
     range: [1850, 2040],
     spacing: 22,
     clusterSize: 70,
   });
-  kit.scatter(canvas, MOOR_SHRUB, {
+  kit.scatterSpecies(canvas, MOOR_SHRUB, {
     colors: ['#8fb0ee', '#b9a5ee'],
     range: [1530, 1600],
     spacing: 20,
     clusterSize: 70,
   });
-  kit.scatter(canvas, kit.GRASS, {
+  kit.scatterSpecies(canvas, kit.GRASS, {
     colors: ['#5e9448', '#9cc066'],
     spacing: 24,
     coverage: 0.42,
     clusterSize: 60,
   });
-  kit.scatter(canvas, kit.FLOWERS, {
+  kit.scatterSpecies(canvas, kit.FLOWERS, {
     colors: ['#fff8e0', '#ffe27a'],
     spacing: 15,
     coverage: 0.28,
@@ -177,14 +177,14 @@ function scatterVegetation(canvas: kit.Canvas): void {
 
 function placeForeground(canvas: kit.Canvas): void {
   const range: kit.Pair = [canvas.height - 14, canvas.height + 12];
-  kit.scatter(canvas, kit.FLOWER_SPIKES, {
+  kit.scatterSpecies(canvas, kit.FLOWER_SPIKES, {
     colors: ['#c271ad', '#d99cc4'],
     range,
     spacing: 40,
     coverage: 0.55,
     scale: 1.4,
   });
-  kit.scatter(canvas, kit.FERN, {
+  kit.scatterSpecies(canvas, kit.FERN, {
     colors: ['#2f6b45', '#468548'],
     range,
     spacing: 24,
@@ -262,14 +262,14 @@ const scene: kit.Scene = {
       1.1,
     );
     kit.markClearing(canvas, 195, 250, 112, 38);
-    kit.scatter(canvas, kit.OAK, {
+    kit.scatterSpecies(canvas, kit.OAK, {
       colors: [...OAK_COLORS, ...AUTUMN_COLORS],
       range: [204, 340],
       spacing: 29,
       coverage: 0.42,
       edgeBias: 1,
     });
-    kit.scatter(canvas, kit.FLOWERS, {
+    kit.scatterSpecies(canvas, kit.FLOWERS, {
       colors: ['#fff8e0', '#ffe27a'],
       range: [245, 320],
       spacing: 16,

@@ -43,7 +43,7 @@ export function placeSettlements(canvas: kit.Canvas): void {
   ].forEach((landmark, index) => kit.placeLandmark(canvas, index, landmark));
   kit.placeLandmarkAt(canvas, 190, 2356, landmarks.drawSarria(random));
   kit.markSurface(canvas, 'blocked', kit.parsePoints('50,1330 234,1330 234,1385 50,1385'));
-  kit.paint(canvas, 'shadows', kit.drawGlow(142, 1265, 150, '#ffe9ae', 0.6));
+  kit.paintLayer(canvas, 'shadows', kit.drawGlow(142, 1265, 150, '#ffe9ae', 0.6));
 
   const tiled = [wayside.WHITE_AND_TILE, wayside.STONE_AND_TILE];
   for (const [x, y] of [
@@ -76,12 +76,12 @@ export function placeSettlements(canvas: kit.Canvas): void {
     kit.placeLandmarkAt(canvas, x, y, { width: 10, height: 15, markup: wayside.drawWaymark() });
   }
   kit.parsePoints('312,812 344,798 374,816').forEach(([x, y], index) =>
-    kit.place(canvas, x, y, wayside.drawWindTurbine(index * 37), {
+    kit.placeSprite(canvas, x, y, wayside.drawWindTurbine(index * 37), {
       shadowWidth: 8,
       size: { width: 20, height: 40 },
     }),
   );
-  kit.place(canvas, 318, 2268, kit.drawBoat('#c9553a'));
+  kit.placeSprite(canvas, 318, 2268, kit.drawBoat('#c9553a'));
 }
 
 export function placePastures(canvas: kit.Canvas): void {

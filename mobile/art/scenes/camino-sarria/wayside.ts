@@ -1,6 +1,6 @@
 import {
   type BuildingStyle,
-  darken,
+  darkenColor,
   drawAt,
   drawBlock,
   drawCornice,
@@ -11,9 +11,9 @@ import {
   drawRect,
   drawRoof,
   drawStroke,
-  lighten,
+  lightenColor,
   type Markup,
-  repeat,
+  createSequence,
 } from '../../kit';
 
 export const GRANITE = '#d2c09e';
@@ -33,24 +33,24 @@ export const WHITE_AND_SLATE: BuildingStyle = { ...WHITE_AND_TILE, roof: '#5b657
 export function drawHorreo(length: number, roofColor = TILE): Markup {
   const half = length / 2;
   return [
-    repeat(length / 9 + 1, (_, ratio) =>
+    createSequence(length / 9 + 1, (_, ratio) =>
       drawAt(-half - 4 + ratio * (length + 2), 0, [
         drawCylinder(3.6, 2.2, 8, GRANITE),
-        drawEllipse(0, -7.4, 3.4, 1.1, darken(GRANITE, 0.15)),
+        drawEllipse(0, -7.4, 3.4, 1.1, darkenColor(GRANITE, 0.15)),
       ]),
     ),
     drawAt(0, -9, [
-      drawPath(`M${-half - 8} -11.6l4 -6l4 6Z`, darken(GRANITE, 0.34)),
+      drawPath(`M${-half - 8} -11.6l4 -6l4 6Z`, darkenColor(GRANITE, 0.34)),
       drawBlock(length, 12, 8, { ...STONE_AND_TILE, hasMasonry: false }),
-      repeat(length / 2.6, (index, ratio) =>
+      createSequence(length / 2.6, (index, ratio) =>
         index % 5 === 4
           ? ''
           : drawRect(-half + 1.5 + ratio * (length - 4), -10, 1, 8, OPENING, 0.75),
       ),
       drawCornice(-4, 0.6, length + 10, GRANITE),
       drawPath(`M${-half - 4} -18H${half - 3}L${half + 2} -11.4H${-half}Z`, roofColor),
-      drawStroke(`M${-half - 9} -11.4l5 -6.4H${half - 3}`, darken(roofColor, 0.25), 1.1),
-      drawCross(-half - 4, -18, 7, darken(GRANITE, 0.15)),
+      drawStroke(`M${-half - 9} -11.4l5 -6.4H${half - 3}`, darkenColor(roofColor, 0.25), 1.1),
+      drawCross(-half - 4, -18, 7, darkenColor(GRANITE, 0.15)),
       drawAt(half - 4, -18, drawRoof('spire', 3.4, 6, GRANITE)),
     ]),
   ];
@@ -58,25 +58,25 @@ export function drawHorreo(length: number, roofColor = TILE): Markup {
 
 export function drawCruceiro(): Markup {
   return [
-    drawRect(-8, -3, 16, 3, darken(GRANITE, 0.15)),
+    drawRect(-8, -3, 16, 3, darkenColor(GRANITE, 0.15)),
     drawRect(-5, -6, 10, 3, GRANITE),
-    drawStroke('M0 -6V-27M-1.6 -26h3.2', lighten(GRANITE, 0.1), 2),
-    drawCross(0, -26, 13, lighten(GRANITE, 0.1)),
+    drawStroke('M0 -6V-27M-1.6 -26h3.2', lightenColor(GRANITE, 0.1), 2),
+    drawCross(0, -26, 13, lightenColor(GRANITE, 0.1)),
   ];
 }
 
 /** A granite post with the yellow scallop on a blue tile. */
 export function drawWaymark(): Markup {
   return [
-    drawPath('M-5.5 0L-4.4 -13L-2 -15V0Z', darken(GRANITE, 0.3)),
-    drawPath('M-3.4 0L-2.8 -14.6H3L4 0Z', lighten(GRANITE, 0.12)),
+    drawPath('M-5.5 0L-4.4 -13L-2 -15V0Z', darkenColor(GRANITE, 0.3)),
+    drawPath('M-3.4 0L-2.8 -14.6H3L4 0Z', lightenColor(GRANITE, 0.12)),
     drawRect(-2.2, -13.2, 4.8, 5, '#2456a8'),
     drawStroke('M-1.4 -10.7l3 -1.8m-3 1.8h3.4m-3.4 0l3 1.8M-1.4 -5h3.4l-1 -1', '#ffd23f', 0.7),
   ];
 }
 
 export function drawWindTurbine(rotation: number): Markup {
-  const blades = repeat(3, (index) =>
+  const blades = createSequence(3, (index) =>
     drawAt(0, -34, drawPath('M-.5 0L0 -17L1.6 -4Z', '#fffaf0'), {
       rotation: rotation + index * 120,
     }),

@@ -11,7 +11,7 @@ export type Island = number[];
 function drawUnderside(random: kit.Random, [x, y, radiusX, radiusY, depth]: Island): kit.Markup {
   const spikeCount = Math.max(Math.round(radiusX / 13), 3);
   const spikes = kit
-    .repeat(spikeCount, (_, ratio) => (ratio - 0.5) * 1.5)
+    .createSequence(spikeCount, (_, ratio) => (ratio - 0.5) * 1.5)
     .sort((first, second) => Math.abs(second) - Math.abs(first));
   return spikes.map((position) => {
     const centreX = x + position * radiusX;
@@ -19,14 +19,14 @@ function drawUnderside(random: kit.Random, [x, y, radiusX, radiusY, depth]: Isla
     const length =
       radiusY * 0.8 + depth * (1 - Math.abs(position) * 0.95) * random.between(0.75, 1.1);
     const tip: kit.Pair = [centreX - position * radiusX * 0.2 + random.between(-3, 3), y + length];
-    const descend = (offset: number): kit.Pair[] =>
-      kit.repeat(5, (__, ratio) => [
-        kit.interpolate(centreX + offset, tip[0], (ratio * 0.86) ** 1.9) +
+    const traceDescent = (offset: number): kit.Pair[] =>
+      kit.createSequence(5, (__, ratio) => [
+        kit.interpolateValue(centreX + offset, tip[0], (ratio * 0.86) ** 1.9) +
           random.between(-0.1, 0.1) * half,
         y + length * ratio * 0.88,
       ]);
-    const right = descend(half).reverse();
-    const outline = [...descend(-half), tip, ...right];
+    const right = traceDescent(half).reverse();
+    const outline = [...traceDescent(-half), tip, ...right];
     const light = 0.45 + position * 0.4;
     const getFill = (offset: number): string =>
       kit.createGradient([
@@ -34,14 +34,14 @@ function drawUnderside(random: kit.Random, [x, y, radiusX, radiusY, depth]: Isla
         kit.sampleColors(ROCK_TONES, light + offset),
         kit.sampleColors(ROCK_TONES, light + offset - 0.25),
       ]);
-    const seams = kit.repeat(
+    const seams = kit.createSequence(
       length / 15,
       (index) =>
         `M${centreX - half} ${y + radiusY * 0.8 + index * 14 + random.between(0, 6)}l${half} 3l${half} -4`,
     );
     return [
       kit.drawPolygon(outline, getFill(-0.15)),
-      kit.drawPolygon([...descend(half * 0.1), tip, ...right], getFill(0.25)),
+      kit.drawPolygon([...traceDescent(half * 0.1), tip, ...right], getFill(0.25)),
       kit.drawClipped(
         kit.tracePolygon(outline),
         kit.drawStroke(seams.join(''), '#4c4070', 0.8, 0.25),
@@ -74,7 +74,7 @@ function createIsland(island: Island, color: string): { top: kit.Pair[]; markup:
   const [x, y, radiusX, radiusY, depth] = island;
   const random = kit.createRandom(island.join());
   const top = kit.smoothPoints(
-    kit.repeat(14, (index): kit.Pair => {
+    kit.createSequence(14, (index): kit.Pair => {
       const angle = (index / 14) * 2 * Math.PI;
       return [
         x + Math.cos(angle) * radiusX * random.between(0.98, 1.08),
@@ -87,7 +87,7 @@ function createIsland(island: Island, color: string): { top: kit.Pair[]; markup:
   const front = kit
     .samplePath(kit.tracePolygon(top), 5)
     .filter(([, edgeY]) => edgeY > y + radiusY * 0.15);
-  const turf = kit.darken(color, 0.3);
+  const turf = kit.darkenColor(color, 0.3);
   const size = Math.min(radiusX / 70, 1);
   const markup = [
     kit.drawPolygon(
@@ -102,8 +102,8 @@ function createIsland(island: Island, color: string): { top: kit.Pair[]; markup:
     front.map(([edgeX, edgeY]) =>
       kit.drawEllipse(edgeX, edgeY + 1, 3.8, random.between(3, 6.5) * size, turf),
     ),
-    kit.drawPolygon(top, kit.createGradient([kit.lighten(color, 0.3), color])),
-    kit.drawStroke(kit.tracePolygon(top), kit.lighten(color, 0.35), 1.1, 0.8),
+    kit.drawPolygon(top, kit.createGradient([kit.lightenColor(color, 0.3), color])),
+    kit.drawStroke(kit.tracePolygon(top), kit.lightenColor(color, 0.35), 1.1, 0.8),
   ];
   return { top, markup };
 }
@@ -111,7 +111,7 @@ function createIsland(island: Island, color: string): { top: kit.Pair[]; markup:
 export function paintIsland(canvas: kit.Canvas, island: Island, color = '#7cc458'): void {
   const { top, markup } = createIsland(island, color);
   kit.markSurface(canvas, 'land', top);
-  kit.paint(canvas, 'ground', [markup, kit.drawMottling(canvas, top, color)]);
+  kit.paintLayer(canvas, 'ground', [markup, kit.drawMottling(canvas, top, color)]);
 }
 
 /** Paints a small wooded island given as `[x, y, scale]`, faded towards `skyColor`. */
@@ -133,7 +133,7 @@ export function paintDistantIsland(
     createIsland([0, 0, 60, 16, random.between(54, 84)], '#7cc458').markup,
     trees,
   ]);
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'sky',
     kit.drawAt(
@@ -153,7 +153,7 @@ export function drawCumulus(
   light = '#ffffff',
 ): kit.Markup {
   return [0, 1, 2].map((row) => {
-    const puffs = kit.repeat(11, (_, ratio) => {
+    const puffs = kit.createSequence(11, (_, ratio) => {
       const bulge = Math.sin(ratio * Math.PI);
       const radius = width * (0.055 + bulge * random.between(0.01, 0.1));
       return traceEllipse(
@@ -196,7 +196,7 @@ function paintRopeBridge(canvas: kit.Canvas, span: kit.Pair[]): void {
       ]),
     ];
   };
-  kit.paint(canvas, 'road', [
+  kit.paintLayer(canvas, 'road', [
     [left, right].map((edge) => kit.drawStroke(kit.traceLine(edge), WOOD, 1.1)),
     plankLefts.map((point, index) => {
       const plank = kit.traceLine([point, plankRights[index]]);

@@ -1,7 +1,7 @@
 import { ROPE, WOOD } from './islands';
 import {
   createGradient,
-  darken,
+  darkenColor,
   drawArch,
   drawAt,
   drawBlock,
@@ -17,13 +17,13 @@ import {
   drawSoftEllipse,
   drawStroke,
   type Landmark,
-  lighten,
+  lightenColor,
   type Markup,
   mixColors,
   offsetLine,
   traceLine,
   type Random,
-  repeat,
+  createSequence,
   samplePath,
   type Species,
 } from '../../kit';
@@ -45,7 +45,7 @@ export const PEAR_TREE: Species = {
     ].map(([x, y, radiusX, radiusY]) =>
       drawFoliage(random, x + random.between(-1.5, 1.5), y, radiusX, radiusY, color),
     ),
-    repeat(14, (index) =>
+    createSequence(14, (index) =>
       drawCircle(
         random.between(-13, 14),
         random.between(-36, -19),
@@ -98,7 +98,7 @@ export function drawRopewalk(): Landmark {
         drawCircle(0, 0, 3, WOOD),
       ]),
       [-30, -6, 20].map((x, index) =>
-        repeat(3, (turn) =>
+        createSequence(3, (turn) =>
           drawRope(traceEllipse(x, 13 + (index % 2) * 5 - turn * 2.4, 7, 2.8), 1.7),
         ),
       ),
@@ -205,7 +205,7 @@ export function drawFerryBasket(): Markup {
     drawPath(basket, createGradient(['#a87040', '#e8b870'], 'right')),
     drawClipped(
       basket,
-      repeat(4, (row) =>
+      createSequence(4, (row) =>
         drawStroke(`M${-18 + (row % 2) * 3} ${35 + row * 4}h36`, WOOD, 0.9, 0.6, '3 3'),
       ),
     ),
@@ -265,8 +265,8 @@ export function drawGreatKnot(): Landmark {
       drawRope('M4 -36L-20 -112', 3),
       ['M-108 -101v-9', 'M-66 -89v-9', 'M-20 -109v-9'].map((stake) => drawStroke(stake, WOOD, 4.6)),
       drawCylinder(36, 28, 52, stone),
-      drawEllipse(0, -51, 19, 7, darken(stone, 0.25)),
-      drawEllipse(0, -54, 19, 6, lighten(stone, 0.25)),
+      drawEllipse(0, -51, 19, 7, darkenColor(stone, 0.25)),
+      drawEllipse(0, -54, 19, 6, lightenColor(stone, 0.25)),
       [-12, -20, -28, -36].map((y) => drawRope(`M-17 ${y}Q0 ${y + 9} 17 ${y}`, 6.4)),
       drawRope('M0 -22C-20 -50 -46 -32 -32 -18Q-20 -10 0 -22', 6),
       drawRope('M0 -22C20 -50 46 -32 32 -18Q20 -10 0 -22', 6),

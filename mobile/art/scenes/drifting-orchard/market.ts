@@ -10,7 +10,7 @@ import {
   drawStroke,
   type Landmark,
   type Markup,
-  repeat,
+  createSequence,
 } from '../../kit';
 
 function drawBee(): Markup {
@@ -37,7 +37,7 @@ export function drawBalloon(color: string): Markup {
 
 export function drawBeeMarket(): Landmark {
   const skep = [
-    repeat(5, (index) =>
+    createSequence(5, (index) =>
       drawStroke(
         `M${-7 + index ** 2 * 0.36} ${-2 - index * 3.4}H${7 - index ** 2 * 0.36}`,
         index % 2 === 0 ? '#e8a838' : '#fcc858',
@@ -50,11 +50,11 @@ export function drawBeeMarket(): Landmark {
     drawRect(-18, -24, 36, 22, '#8c6048'),
     drawStroke('M-19 0V-24M19 0V-24', WOOD, 1.6),
     drawRect(-20, -9, 40, 9, '#dcac74'),
-    repeat(5, (index) => [
+    createSequence(5, (index) => [
       drawRect(-16 + index * 7, -15, 4.6, 6, '#fcb428'),
       drawRect(-16.4 + index * 7, -16, 5.4, 1.6, CLOTH),
     ]),
-    repeat(6, (index) =>
+    createSequence(6, (index) =>
       drawPath(`M0 -42L${-16 + index * 8} -25a4 3.4 0 0 1 -8 0Z`, index % 2 === 0 ? color : CLOTH),
     ),
   ];

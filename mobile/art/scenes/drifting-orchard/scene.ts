@@ -30,7 +30,7 @@ function paintTwinOrchards(canvas: kit.Canvas, y: number): void {
   paintIsland(canvas, [274, y + 2, 88, 38, 92], '#9ccc58');
   const plantTrees = (points: string, colors: string[]): void => {
     for (const [x, offsetY] of kit.parsePoints(points)) {
-      kit.place(
+      kit.placeSprite(
         canvas,
         x,
         y + offsetY,
@@ -41,11 +41,15 @@ function paintTwinOrchards(canvas: kit.Canvas, y: number): void {
   };
   plantTrees('108,-20 150,-12 70,-14 46,6 92,14', WHITE_BLOSSOM);
   plantTrees('284,-20 242,-12 320,-12 346,6', PINK_BLOSSOM);
-  kit.place(canvas, 193, y + 2, landmarks.drawTeaTable(), {
+  kit.placeSprite(canvas, 193, y + 2, landmarks.drawTeaTable(), {
     shadowWidth: 30,
     size: { width: 50, height: 28 },
   });
-  kit.paint(canvas, 'air', landmarks.drawBunting(`M160 ${y - 48}Q196 ${y - 30} 232 ${y - 48}`));
+  kit.paintLayer(
+    canvas,
+    'air',
+    landmarks.drawBunting(`M160 ${y - 48}Q196 ${y - 30} 232 ${y - 48}`),
+  );
 }
 
 function paintCloudFord(canvas: kit.Canvas): void {
@@ -57,7 +61,7 @@ function paintCloudFord(canvas: kit.Canvas): void {
     [360, 1080, 220],
     [130, 1124, 240],
   ];
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'ground',
     banks.map((cloud) => drawCumulus(canvas.random, cloud, '#c0d4f8')),
@@ -68,8 +72,8 @@ function paintCloudFord(canvas: kit.Canvas): void {
     [218, 1104, 24, 11, 22],
     [36, 1030, 30, 12, 30],
   ].forEach((island) => paintIsland(canvas, island));
-  kit.place(canvas, 36, 1030, landmarks.drawMast(58));
-  kit.paint(canvas, 'air', [
+  kit.placeSprite(canvas, 36, 1030, landmarks.drawMast(58));
+  kit.paintLayer(canvas, 'air', [
     kit.drawStroke('M36 984Q130 1012 222 996V1036', WOOD, 1.2),
     kit.drawAt(134, 1001, landmarks.drawFerryBasket(), { scale: 1.15 }),
   ]);
@@ -93,9 +97,9 @@ function paintIslands(canvas: kit.Canvas): void {
 function placeLandmarks(canvas: kit.Canvas): void {
   const { random } = canvas;
   kit.placeLandmarkAt(canvas, 100, 2040, landmarks.drawRopewalk(), { scale: 1.15 });
-  kit.place(canvas, 92, 1810, landmarks.drawMast(48), { size: { width: 20, height: 60 } });
-  kit.place(canvas, 294, 1856, landmarks.drawMast(92), { size: { width: 20, height: 60 } });
-  kit.paint(canvas, 'air', landmarks.drawBunting('M92 1774Q190 1826 294 1790'));
+  kit.placeSprite(canvas, 92, 1810, landmarks.drawMast(48), { size: { width: 20, height: 60 } });
+  kit.placeSprite(canvas, 294, 1856, landmarks.drawMast(92), { size: { width: 20, height: 60 } });
+  kit.paintLayer(canvas, 'air', landmarks.drawBunting('M92 1774Q190 1826 294 1790'));
   kit.placeLandmark(canvas, 1, landmarks.drawWindmill());
   kit.paintRiver(
     canvas,
@@ -103,13 +107,13 @@ function placeLandmarks(canvas: kit.Canvas): void {
     [12, 22],
     { colors: ['#98e4f4', '#58c4ec'], foamColor: '#ffffff' },
   );
-  kit.paint(canvas, 'air', kit.drawAt(142, 1468, landmarks.drawUpsideFalls(random)));
+  kit.paintLayer(canvas, 'air', kit.drawAt(142, 1468, landmarks.drawUpsideFalls(random)));
   [
     [160, 1404, 34, 40],
     [190, 1410, 40, 30],
     [174, 1412, 22, 16],
   ].forEach(([x, y, width, height]) =>
-    kit.place(canvas, x, y, kit.drawRock(random, width, height, '#a8a4bc'), {
+    kit.placeSprite(canvas, x, y, kit.drawRock(random, width, height, '#a8a4bc'), {
       size: { width, height },
     }),
   );
@@ -124,7 +128,7 @@ function placeLandmarks(canvas: kit.Canvas): void {
     WHITE_BLOSSOM,
     1.4,
   );
-  kit.place(
+  kit.placeSprite(
     canvas,
     102,
     566,
@@ -138,7 +142,7 @@ function placeLandmarks(canvas: kit.Canvas): void {
     LEAF_COLORS,
     1.25,
   );
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'air',
     [
@@ -153,14 +157,14 @@ function placeLandmarks(canvas: kit.Canvas): void {
 
 function scatterMeadows(canvas: kit.Canvas, top: number): void {
   const range: kit.Pair = [top, canvas.height];
-  kit.scatter(canvas, kit.GRASS, {
+  kit.scatterSpecies(canvas, kit.GRASS, {
     colors: ['#4ca050', '#b4dc70'],
     range,
     spacing: 26,
     coverage: 0.5,
     clusterSize: 60,
   });
-  kit.scatter(canvas, kit.FLOWERS, {
+  kit.scatterSpecies(canvas, kit.FLOWERS, {
     colors: ['#ffffff', '#fce070', '#fc9cb8'],
     range,
     spacing: 28,
@@ -217,14 +221,14 @@ const scene: kit.Scene = {
     paintIslands(canvas);
     paintPathsAndBridges(canvas);
     placeLandmarks(canvas);
-    kit.scatter(canvas, kit.GRASS, {
+    kit.scatterSpecies(canvas, kit.GRASS, {
       colors: ['#c89430', '#fce498', '#dcac3c'],
       range: [1606, 1694],
       spacing: 11,
       coverage: 1,
       scale: 1.5,
     });
-    kit.scatter(canvas, kit.FLOWER_SPIKES, {
+    kit.scatterSpecies(canvas, kit.FLOWER_SPIKES, {
       colors: ['#a080e8', '#f888b0'],
       range: [1190, 1274],
       spacing: 17,
@@ -258,7 +262,7 @@ const scene: kit.Scene = {
       ...canvas,
       road: kit.samplePath('M150 330C160 280 222 270 216 186', 3),
     });
-    kit.paint(
+    kit.paintLayer(
       canvas,
       'air',
       kit.drawAt(246, 78, drawBalloon(landmarks.FLAG_COLORS[0]), { scale: 0.7 }),

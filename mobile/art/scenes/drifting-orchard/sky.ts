@@ -13,9 +13,9 @@ export function paintOpenSky(
     'blocked',
     kit.getCorners({ x: 0, y: -100, width: 390, height: canvas.height + 200 }),
   );
-  kit.paint(canvas, 'sky', kit.drawRect(0, 0, 390, canvas.height, kit.createGradient(colors)));
+  kit.paintLayer(canvas, 'sky', kit.drawRect(0, 0, 390, canvas.height, kit.createGradient(colors)));
   kit.paintSun(canvas, 300, Math.min(canvas.height * 0.19, 190), 18, '#fffef4');
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'sky',
     clouds.map((cloud) =>
@@ -27,10 +27,10 @@ export function paintOpenSky(
 
 export function paintPetals(canvas: kit.Canvas, range: kit.Pair, count: number): void {
   const { random } = canvas;
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'air',
-    kit.repeat(count, () =>
+    kit.createSequence(count, () =>
       kit.drawAt(
         random.between(0, 390),
         random.between(...range),

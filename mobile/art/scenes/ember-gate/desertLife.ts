@@ -1,6 +1,6 @@
 import {
   createGradient,
-  darken,
+  darkenColor,
   drawAt,
   drawCircle,
   drawEllipse,
@@ -9,9 +9,9 @@ import {
   drawRect,
   drawSmoke,
   drawStroke,
-  lighten,
+  lightenColor,
   type Markup,
-  repeat,
+  createSequence,
   type Species,
   toEmissive,
 } from '../../kit';
@@ -35,7 +35,7 @@ export const PALM: Species = {
           0,
           drawPath(
             'M0 0Q12 -10 23 4l-5 -3l-1 2l-3 -4l-2 3l-2 -4l-3 3l-1 -2Z',
-            isFlipped ? darken(color, 0.25) : lighten(color, (48 - rotation) / 300),
+            isFlipped ? darkenColor(color, 0.25) : lightenColor(color, (48 - rotation) / 300),
           ),
           {
             rotation: (isFlipped ? -rotation : rotation) + random.between(-7, 7),
@@ -64,7 +64,7 @@ export const AGAVE: Species = {
         0,
         drawPath(
           `M-1.6 0Q-2.4 -6 0 ${-random.between(10, 15)}Q2.4 -6 1.6 0Z`,
-          index % 2 === 0 ? darken(color, 0.2) : lighten(color, 0.15),
+          index % 2 === 0 ? darkenColor(color, 0.2) : lightenColor(color, 0.15),
         ),
         { rotation },
       ),
@@ -86,7 +86,7 @@ export const HOODOO: Species = {
     ];
     const slabHeight = random.between(6, 8);
     return slabs.map(([bottomHalf, topHalf], index) => {
-      const tone = index === 2 ? '#f4b884' : darken(color, (index % 2) * 0.14);
+      const tone = index === 2 ? '#f4b884' : darkenColor(color, (index % 2) * 0.14);
       return drawAt(random.between(-1.5, 1.5), -index * slabHeight, [
         drawPath(
           `M${-bottomHalf} 0L${-topHalf} ${-slabHeight}H${topHalf}L${bottomHalf} 0L-2 2Z`,
@@ -117,7 +117,7 @@ export function drawPot(color: string): Markup {
   return [
     drawPath(
       'M-2.6 0Q-8 -6 -2 -9.4l-1 -2h6l-1 2Q8 -6 2.6 0Z',
-      createGradient([darken(color, 0.3), lighten(color, 0.15)], 'right'),
+      createGradient([darkenColor(color, 0.3), lightenColor(color, 0.15)], 'right'),
     ),
     drawStroke('M-4.4 -5.4h8.8', '#fff0d4', 0.9),
   ];
@@ -131,7 +131,7 @@ export function drawEmberPot(): Markup {
     drawEllipse(0, -7.5, 9, 8, createGradient(['#7c3030', '#c05c38'], 'right')),
     drawEllipse(0, -15, 5, 1.8, DARK_WOOD),
     drawEllipse(0, -15, 3.4, 1, FIRELIGHT),
-    repeat(5, (index) => drawCircle(index * 3 - 6, -8 + (index % 2) * 3, 1, FIRELIGHT)),
+    createSequence(5, (index) => drawCircle(index * 3 - 6, -8 + (index % 2) * 3, 1, FIRELIGHT)),
   ];
 }
 
@@ -141,7 +141,7 @@ export function drawAdobeHouse(width: number, height: number, doorColor = TURQUO
     drawPath(`M${-half} 0l-8 -3V${-height - 3}l8 3Z`, '#b06c68'),
     drawPath(`M${-half} ${-height}l-8 -3h${width}l8 3Z`, '#ffe4bc'),
     drawRect(-half, -height, width, height, createGradient([ADOBE, '#e4a078'])),
-    repeat(width / 6, (_, ratio) =>
+    createSequence(width / 6, (_, ratio) =>
       drawStroke(`M${(ratio - 0.5) * (width - 6)} ${-height + 3}l-.8 1.2`, DARK_WOOD, 1.3),
     ),
     drawPath(`M${-half + 3} 0v-8a3 3 0 0 1 6 0v8Z`, doorColor),
@@ -152,7 +152,7 @@ export function drawAdobeHouse(width: number, height: number, doorColor = TURQUO
 
 export function drawLadder(height: number): Markup {
   return drawStroke(
-    `M0 0l3 ${-height}M5 0l3 ${-height}${repeat(height / 4.5, (_, ratio) => `M${ratio * 2.6} ${-2 - ratio * (height - 5)}h5`).join('')}`,
+    `M0 0l3 ${-height}M5 0l3 ${-height}${createSequence(height / 4.5, (_, ratio) => `M${ratio * 2.6} ${-2 - ratio * (height - 5)}h5`).join('')}`,
     DARK_WOOD,
     0.9,
   );

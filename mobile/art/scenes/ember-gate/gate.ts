@@ -14,7 +14,7 @@ import {
   type Landmark,
   type Markup,
   type Random,
-  repeat,
+  createSequence,
   toEmissive,
 } from '../../kit';
 import { spreadAngles, traceRays } from '../../kit/outlines';
@@ -71,7 +71,7 @@ export function drawEmberGate(random: Random): Landmark {
         ),
         drawPath('M-25 -22H25Q22 -8 6 -6l5 6H-11l5 -6Q-22 -8 -25 -22Z', '#40182c'),
         drawStroke('M-25 -22H25', '#ffc45c', 2),
-        repeat(14, () =>
+        createSequence(14, () =>
           drawCircle(
             random.between(-24, 24),
             random.between(-92, -50),
@@ -80,7 +80,7 @@ export function drawEmberGate(random: Random): Landmark {
           ),
         ),
       ]),
-      repeat(3, (index) => [
+      createSequence(3, (index) => [
         drawRect(-78 - index * 3, -8 + index * 3.4, 158 + index * 6, 3.6, '#a83c34'),
         drawRect(-78 - index * 3, -8 + index * 3.4, 158 + index * 6, 1.2, '#ffac64'),
       ]),

@@ -30,7 +30,7 @@ import {
   type Markup,
   parsePoints,
   type Random,
-  repeat,
+  createSequence,
   toEmissive,
 } from '../../kit';
 
@@ -166,7 +166,7 @@ export function drawTent(): Markup {
   return [
     drawPath(canopy, '#fff0d4'),
     drawClipped(canopy, [
-      repeat(5, (index) => drawPath(`M0 -36L${index * 16 - 36} 0h8Z`, '#2c5c94')),
+      createSequence(5, (index) => drawPath(`M0 -36L${index * 16 - 36} 0h8Z`, '#2c5c94')),
       drawRect(-30, -32, 26, 32, '#5c1f48', 0.18),
     ]),
     drawPath('M-8 0Q-2 -8 0 -17Q2 -8 8 0Z', DARK_WOOD),
@@ -249,7 +249,7 @@ export function drawSaltCones(): Landmark {
         [2, 0, 1.45],
         [48, 6, 0.7],
       ].map(([x, y, scale]) => drawAt(x, y, cone, { scale })),
-      repeat(12, (index) =>
+      createSequence(12, (index) =>
         drawEllipse(
           -50 + index * 9,
           26 - Math.sin(index / 3) * 6 + (index % 2) * 3,

@@ -18,7 +18,7 @@ const WATER: kit.WaterStyle = {
 };
 
 function paintDesert(canvas: kit.Canvas): void {
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'ground',
     kit.drawRect(
@@ -83,7 +83,7 @@ function paintDesert(canvas: kit.Canvas): void {
     ['#fcb868', '#fcc484'],
     ['#b84c48', '#d87c58'],
   );
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'ground',
     kit.drawMottling(
@@ -122,7 +122,7 @@ function paintCanyon(canvas: kit.Canvas): void {
 }
 
 function placeOasis(canvas: kit.Canvas): void {
-  kit.paint(canvas, 'ground', kit.drawSoftEllipse(126, 1212, 130, 60, '#88b058', 0.95));
+  kit.paintLayer(canvas, 'ground', kit.drawSoftEllipse(126, 1212, 130, 60, '#88b058', 0.95));
   kit.paintWater(
     canvas,
     kit.smoothPoints(
@@ -138,19 +138,22 @@ function placeOasis(canvas: kit.Canvas): void {
     PALM_COLORS,
     1.2,
   );
-  kit.place(canvas, 164, 1192, landmarks.drawTent(), { shadowWidth: 44, hazeFactor: 0.2 });
-  kit.place(canvas, 186, 1256, drawWell(), { shadowWidth: 18, size: { width: 30, height: 22 } });
-  kit.place(canvas, 100, 1266, drawCamel('#a86440'), { scale: 1.1, shadowWidth: 20 });
+  kit.placeSprite(canvas, 164, 1192, landmarks.drawTent(), { shadowWidth: 44, hazeFactor: 0.2 });
+  kit.placeSprite(canvas, 186, 1256, drawWell(), {
+    shadowWidth: 18,
+    size: { width: 30, height: 22 },
+  });
+  kit.placeSprite(canvas, 100, 1266, drawCamel('#a86440'), { scale: 1.1, shadowWidth: 20 });
 }
 
 function placeLandmarks(canvas: kit.Canvas): void {
   kit.placeLandmarkAt(canvas, 136, 2084, landmarks.drawBakehouse(), { scale: 1.25 });
-  kit.place(canvas, 256, 2112, drawEmberPot(), {
+  kit.placeSprite(canvas, 256, 2112, drawEmberPot(), {
     scale: 1.2,
     shadowWidth: 18,
     size: { width: 24, height: 26 },
   });
-  kit.paint(canvas, 'air', kit.drawAt(...canvas.landmarks[0], landmarks.drawSwallowNests()));
+  kit.paintLayer(canvas, 'air', kit.drawAt(...canvas.landmarks[0], landmarks.drawSwallowNests()));
   kit.placeLandmark(canvas, 1, landmarks.drawPottersLedge(), {
     shadowWidth: 0,
     hazeFactor: 0,
@@ -158,7 +161,7 @@ function placeLandmarks(canvas: kit.Canvas): void {
   });
   kit.placeLandmark(canvas, 2, landmarks.drawWindArch(), { shadowWidth: 0 });
   placeOasis(canvas);
-  kit.paint(canvas, 'air', kit.drawAt(280, 964, landmarks.drawCaravan()));
+  kit.paintLayer(canvas, 'air', kit.drawAt(280, 964, landmarks.drawCaravan()));
   kit.placeLandmark(canvas, 5, landmarks.drawLookout(), { shadowWidth: 0 });
   kit.placeLandmark(canvas, 6, drawEmberGate(canvas.random), {
     shadowWidth: 0,
@@ -187,7 +190,7 @@ const scene: kit.Scene = {
     kit.paintRoad(canvas, ROAD);
     placeLandmarks(canvas);
     const surfaces: kit.Surface[] = ['land', 'field'];
-    kit.scatter(canvas, AGAVE, {
+    kit.scatterSpecies(canvas, AGAVE, {
       colors: AGAVE_COLORS,
       range: [1260, 2200],
       spacing: 46,
@@ -195,7 +198,7 @@ const scene: kit.Scene = {
       clusterSize: 90,
       surfaces,
     });
-    kit.scatter(canvas, kit.BOULDER, {
+    kit.scatterSpecies(canvas, kit.BOULDER, {
       colors: ['#c85c40', '#dc8054'],
       range: [1240, 2200],
       spacing: 40,
@@ -204,14 +207,14 @@ const scene: kit.Scene = {
       scale: 0.75,
       surfaces,
     });
-    kit.scatter(canvas, kit.GRASS, {
+    kit.scatterSpecies(canvas, kit.GRASS, {
       colors: ['#f8d490', '#a8a058'],
       range: [1130, 2200],
       spacing: 28,
       clusterSize: 60,
       surfaces,
     });
-    kit.scatter(canvas, kit.BUSH, {
+    kit.scatterSpecies(canvas, kit.BUSH, {
       colors: ['#78a058'],
       range: [330, 410],
       spacing: 44,
@@ -221,7 +224,7 @@ const scene: kit.Scene = {
   },
   paintCover: (canvas) => {
     paintSunset(canvas, 316);
-    kit.paint(
+    kit.paintLayer(
       canvas,
       'ground',
       kit.drawRect(0, 200, 390, 120, kit.createGradient(['#e88060', '#a8445c'])),
@@ -246,7 +249,7 @@ const scene: kit.Scene = {
       hazeFactor: 0,
     });
     for (const [x, y] of kit.parsePoints('100,284 132,278'))
-      kit.place(canvas, x, y, drawCamel('#54203c'), { scale: 1.15, shadowWidth: 20 });
+      kit.placeSprite(canvas, x, y, drawCamel('#54203c'), { scale: 1.15, shadowWidth: 20 });
     kit.placeEach(canvas, PALM, kit.parsePoints('340,296 370,310'), ['#286058'], 1.3);
     kit.paintSpecks(canvas, [40, 260], 22, '#ffc060', 5);
   },

@@ -22,7 +22,7 @@ export function paintMesa(canvas: kit.Canvas, rimPoints: string, height: number,
     kit.tracePolygon(kit.smoothPoints(kit.parsePoints(rimPoints), true, 2)),
     6,
   );
-  const fade = (color: string): string => kit.mixColors(color, canvas.hazeColor, haze);
+  const applyHaze = (color: string): string => kit.mixColors(color, canvas.hazeColor, haze);
   const spread = Math.min(height / 90, 1);
   const getLedge = (outset: number, drop: number): kit.Pair[] =>
     kit.movePoints(
@@ -34,7 +34,7 @@ export function paintMesa(canvas: kit.Canvas, rimPoints: string, height: number,
   kit.markSurface(canvas, 'blocked', foot);
   kit.markSurface(canvas, 'blocked', getLedge(12, height / 2));
   kit.markSurface(canvas, 'field', rim);
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'ground',
     kit.drawPolygon(kit.movePoints(foot, -16 * spread, 9 * spread), CLIFF_SHADE, 0.22 * (1 - haze)),
@@ -49,18 +49,18 @@ export function paintMesa(canvas: kit.Canvas, rimPoints: string, height: number,
       const [previousX, previousY] = top[index];
       if (x > previousX) return '';
       const shade = 0.26 - Math.sin(Math.atan2(y - previousY, previousX - x)) * 0.36;
-      const tone = fade(kit.mixColors(color, CLIFF_SHADE, shade));
+      const tone = applyHaze(kit.mixColors(color, CLIFF_SHADE, shade));
       const face = kit.tracePolygon([top[index], [x, y], bottom[index + 1], bottom[index]]);
       return [kit.drawStroke(face, tone, 0.5), kit.drawPath(face, tone)];
     });
-    kit.paint(canvas, 'ground', [
+    kit.paintLayer(canvas, 'ground', [
       faces,
-      kit.drawPolygon(top, fade(kit.mixColors(color, '#f8ac70', 0.6))),
+      kit.drawPolygon(top, applyHaze(kit.mixColors(color, '#f8ac70', 0.6))),
     ]);
   }
-  kit.paint(canvas, 'ground', [
-    kit.drawMottling(canvas, rim, fade('#ec9460')),
-    kit.drawStroke(kit.tracePolygon(getLedge(2, 0)), fade('#ffd09c'), 0.9, 0.8),
+  kit.paintLayer(canvas, 'ground', [
+    kit.drawMottling(canvas, rim, applyHaze('#ec9460')),
+    kit.drawStroke(kit.tracePolygon(getLedge(2, 0)), applyHaze('#ffd09c'), 0.9, 0.8),
   ]);
 }
 
@@ -73,7 +73,7 @@ export function paintSunset(canvas: kit.Canvas, sunX: number): void {
     [0.95, '#ffd080'],
   ]);
   kit.paintStars(canvas, 24);
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'sky',
     kit.drawAt(sunX, canvas.horizonY - 44, [
@@ -82,7 +82,7 @@ export function paintSunset(canvas: kit.Canvas, sunX: number): void {
       kit.drawCircle(0, 0, 32, kit.createGradient(['#fff4c8', '#ffd880'])),
     ]),
   );
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'sky',
     [
@@ -109,7 +109,7 @@ export function paintDunes(
     const lit = kit.sampleColors(litColors, ratio);
     paintDrift(canvas, dune, {
       lit,
-      crest: kit.lighten(lit, 0.3),
+      crest: kit.lightenColor(lit, 0.3),
       shade: kit.sampleColors(shadeColors, ratio),
     });
   });
@@ -128,8 +128,8 @@ export function paintSaltPan(canvas: kit.Canvas): void {
     195 + (column - 10) * (20 + row * 1.1) + getNoise(column * 17, row * 23) * 5,
     420 + row * (6 + row * 0.3) + ((column + row) % 2) * (2 + row * 0.25),
   ];
-  const cracks = kit.repeat(15, (row) =>
-    kit.repeat(20, (column) =>
+  const cracks = kit.createSequence(15, (row) =>
+    kit.createSequence(20, (column) =>
       kit.traceLine([
         getCorner(column + 1, row),
         getCorner(column, row),
@@ -138,7 +138,7 @@ export function paintSaltPan(canvas: kit.Canvas): void {
     ),
   );
   kit.markSurface(canvas, 'water', shore);
-  kit.paint(canvas, 'ground', [
+  kit.paintLayer(canvas, 'ground', [
     kit.drawStroke(outline, '#f4c0b8', 12, 0.6),
     kit.drawPath(outline, kit.createGradient(['#ffdcb8', '#f8ccd0', '#d8b0d4'])),
     kit.drawClipped(outline, [

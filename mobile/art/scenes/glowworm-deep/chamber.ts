@@ -25,8 +25,8 @@ const WALL_SCALES = [1, 0.86, 0.71, 0.55, 0.38];
 export function paintBedrock(canvas: kit.Canvas): void {
   const { random } = canvas;
   const getNoise = kit.createNoise(random, 300);
-  const beds = kit.repeat(canvas.height / 15, (index) => {
-    const edge = kit.repeat(20, (_, ratio): kit.Pair => [
+  const beds = kit.createSequence(canvas.height / 15, (index) => {
+    const edge = kit.createSequence(20, (_, ratio): kit.Pair => [
       ratio * 410 - 10,
       index * 15 + getNoise(ratio * 390, index * 9) * 14 + random.between(-1.5, 1.5),
     ]);
@@ -36,11 +36,11 @@ export function paintBedrock(canvas: kit.Canvas): void {
       random.between(3, 10),
     );
   });
-  kit.paint(canvas, 'sky', [kit.drawRect(0, 0, 390, canvas.height, ROCK_COLOR), beds]);
+  kit.paintLayer(canvas, 'sky', [kit.drawRect(0, 0, 390, canvas.height, ROCK_COLOR), beds]);
 }
 
 export function paintFossils(canvas: kit.Canvas, points: kit.Pair[]): void {
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'sky',
     points.map(([x, y]) =>
@@ -58,7 +58,7 @@ export function paintPassage(canvas: kit.Canvas): void {
     [56, '#12343f'],
     [38, '#1a4852'],
   ] as const;
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'sky',
     walls.map(([width, color]) =>
@@ -103,15 +103,15 @@ function drawWalls(
   return WALL_SCALES.map((scale, index) => {
     const getColor = (layer: number): string =>
       kit.sampleColors(wallColors, layer / (WALL_SCALES.length - 1));
-    const project = ([x, y]: kit.Pair): kit.Pair => [
-      kit.interpolate(focusX, x, scale),
-      kit.interpolate(focusY, y, scale ** 0.8),
+    const projectPoint = ([x, y]: kit.Pair): kit.Pair => [
+      kit.interpolateValue(focusX, x, scale),
+      kit.interpolateValue(focusY, y, scale ** 0.8),
     ];
     if (index === 0) return kit.drawPolygon(outline, getColor(0));
     const nearerColor = getColor(index - 1);
-    const ceiling = outline.filter(isCeiling).map(project);
-    const { x, width } = kit.getBounds(outline.map(project));
-    const stalagmites = kit.repeat(8, (side) => {
+    const ceiling = outline.filter(isCeiling).map(projectPoint);
+    const { x, width } = kit.getBounds(outline.map(projectPoint));
+    const stalagmites = kit.createSequence(8, (side) => {
       const inset = random.between(0.01, 0.2);
       return kit.drawPath(
         traceDripstone(
@@ -124,7 +124,7 @@ function drawWalls(
       );
     });
     return [
-      kit.drawPolygon(roughenLine(random, outline.map(project), 10, 2), getColor(index)),
+      kit.drawPolygon(roughenLine(random, outline.map(projectPoint), 10, 2), getColor(index)),
       drawStalactites(random, ceiling, dripLength * scale, nearerColor),
       stalagmites,
     ];
@@ -139,11 +139,11 @@ function drawRiver(
 ): kit.Markup {
   const glowColor = chamber.wallColors[chamber.wallColors.length - 1];
   const getNoise = kit.createNoise(random, 110);
-  const bank = kit.repeat(60, (_, ratio): kit.Pair => [
+  const bank = kit.createSequence(60, (_, ratio): kit.Pair => [
     ratio * 410 - 10,
     waterY + getNoise(ratio * 390, 0) * 4,
   ]);
-  const glints = kit.repeat((bottomY - waterY) * 1.3, () => {
+  const glints = kit.createSequence((bottomY - waterY) * 1.3, () => {
     const x = chamber.focus[0] + random.between(-1, 1) * random.between(30, 220);
     return kit.drawEllipse(
       x,
@@ -157,7 +157,7 @@ function drawRiver(
   return [
     kit.drawStroke(
       kit.traceLine(kit.movePoints(bank, 0, -2)),
-      kit.darken(chamber.floorColor, 0.6),
+      kit.darkenColor(chamber.floorColor, 0.6),
       6,
     ),
     kit.drawPolygon(
@@ -185,7 +185,7 @@ export function paintChamber(canvas: kit.Canvas, chamber: Chamber): void {
   const outline = roughenLine(random, [...loop, loop[0]], 10, 2.2);
   const { y: topY, height } = kit.getBounds(outline);
   const bottomY = topY + height;
-  const isCeiling = ([, y]: kit.Pair): boolean => y < kit.interpolate(topY, focusY, 0.55);
+  const isCeiling = ([, y]: kit.Pair): boolean => y < kit.interpolateValue(topY, focusY, 0.55);
   const ceiling = outline.filter(isCeiling);
   const glowColor = wallColors[wallColors.length - 1];
   const floorEdge = roughenLine(
@@ -199,7 +199,7 @@ export function paintChamber(canvas: kit.Canvas, chamber: Chamber): void {
     2.5,
   );
   const floor: kit.Pair[] = [...kit.smoothPoints(floorEdge), [400, bottomY], [-10, bottomY]];
-  const glowworms = kit.repeat(glowwormCount, (index) => {
+  const glowworms = kit.createSequence(glowwormCount, (index) => {
     const [x, y] = random.pick(ceiling);
     const depth = (focusY - topY) * random.between(0.05, 0.62) ** 1.5;
     return index % 3 === 0
@@ -213,12 +213,12 @@ export function paintChamber(canvas: kit.Canvas, chamber: Chamber): void {
     'land',
     outline.map(([x, y]) => [x, Math.min(Math.max(y, focusY), (waterY ?? bottomY) - 6)]),
   );
-  kit.paint(canvas, 'ground', [
+  kit.paintLayer(canvas, 'ground', [
     kit.drawStroke(kit.tracePolygon(outline), wallColors[1], 16, 0.12),
     kit.drawClipped(kit.tracePolygon(outline), [
       drawWalls(random, chamber, outline, isCeiling),
       kit.drawSoftEllipse(focusX, focusY - 10, 150, 80, glowColor, 0.4),
-      kit.drawPolygon(floor, kit.createGradient([floorColor, kit.darken(floorColor, 0.6)])),
+      kit.drawPolygon(floor, kit.createGradient([floorColor, kit.darkenColor(floorColor, 0.6)])),
       kit.drawMottling(canvas, floor, floorColor),
       kit.drawSoftEllipse(focusX, focusY + 12, 150, 22, glowColor, 0.4),
       waterY ? drawRiver(random, chamber, waterY, bottomY) : '',

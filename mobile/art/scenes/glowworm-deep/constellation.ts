@@ -79,8 +79,8 @@ export function drawPracticeRows(): kit.Markup {
       0,
       [
         kit.drawStroke(`M0 -16V${-length}`, '#c8ff9a', 8, 0.12),
-        kit.repeat(length / 9, (_, ratio) =>
-          drawGlowworm(0, kit.interpolate(-16, -length, ratio), 1.6, '#b4ffb0'),
+        kit.createSequence(length / 9, (_, ratio) =>
+          drawGlowworm(0, kit.interpolateValue(-16, -length, ratio), 1.6, '#b4ffb0'),
         ),
       ],
       { rotation },

@@ -22,7 +22,10 @@ export const STALAGMITES: kit.Species = {
       const height = maxHeight * random.between(0.7, 1.1);
       return kit.drawPath(
         `M${x - half} 0Q${x - half * 0.5} ${-height * 0.3} ${x - 1.4} ${-height}q1.4 -2.4 2.8 0Q${x + half * 0.5} ${-height * 0.3} ${x + half} 0q${-half} 3 ${-half * 2} 0Z`,
-        kit.createGradient([kit.darken(color, 0.5), color, kit.lighten(color, 0.3)], 'right'),
+        kit.createGradient(
+          [kit.darkenColor(color, 0.5), color, kit.lightenColor(color, 0.3)],
+          'right',
+        ),
       );
     }),
 };
@@ -31,16 +34,17 @@ export const STALAGMITES: kit.Species = {
 export function drawCrystal(width: number, height: number, color: string): kit.Markup {
   const half = width / 2;
   const shoulderY = -height + width * 0.8;
-  const fill = (tone: string): string => kit.createGradient([tone, kit.darken(tone, 0.45)]);
+  const createFill = (tone: string): string =>
+    kit.createGradient([tone, kit.darkenColor(tone, 0.45)]);
   return [
     kit.drawPath(
       `M${-half} 0V${shoulderY}L0 ${-height}L${half} ${shoulderY}V0L0 2Z`,
-      fill(kit.darken(color, 0.3)),
+      createFill(kit.darkenColor(color, 0.3)),
     ),
-    kit.drawPath(`M${-half * 0.4} 1.4V${shoulderY + 2}H${half * 0.4}V1.4Z`, fill(color)),
+    kit.drawPath(`M${-half * 0.4} 1.4V${shoulderY + 2}H${half * 0.4}V1.4Z`, createFill(color)),
     kit.drawPath(
       `M${half * 0.4} 1.4V${shoulderY + 2}L${half} ${shoulderY}V0Z`,
-      fill(kit.mixColors(color, '#ffffff', 0.5)),
+      createFill(kit.mixColors(color, '#ffffff', 0.5)),
     ),
     kit.drawPath(
       `M${-half * 0.4} ${shoulderY + 2}L0 ${-height}L${half} ${shoulderY}L${half * 0.4} ${shoulderY + 2}Z`,
@@ -92,11 +96,15 @@ export function drawAmmonite(color: string): kit.Markup {
     Math.cos(ratio * 15) * reach * 12 ** ratio,
     Math.sin(ratio * 15) * reach * 12 ** ratio,
   ];
-  const ribs = kit.repeat(26, (_, ratio) =>
+  const ribs = kit.createSequence(26, (_, ratio) =>
     kit.traceLine([getPoint(0.5 + ratio / 2, 1), getPoint(0.5 + ratio / 2, 0.4)]),
   );
   return [
-    kit.drawStroke(kit.traceLine(kit.repeat(70, (_, ratio) => getPoint(ratio, 1))), color, 1.1),
+    kit.drawStroke(
+      kit.traceLine(kit.createSequence(70, (_, ratio) => getPoint(ratio, 1))),
+      color,
+      1.1,
+    ),
     kit.drawStroke(ribs.join(''), color, 0.6),
   ];
 }

@@ -55,7 +55,7 @@ export function drawDripBowls(): kit.Markup {
         ]),
       ),
       [0.3, 0.68].map((ratio) => {
-        const y = kit.interpolate(rootY + length, rimY, ratio);
+        const y = kit.interpolateValue(rootY + length, rimY, ratio);
         return [
           kit.drawGlow(0, y, 7, '#a6fff0'),
           kit.drawPath(`M0 ${y - 4}q3.6 6 0 6t0 -6Z`, '#e4fffa'),
@@ -88,7 +88,7 @@ export function drawFerry(): kit.Markup {
 /** Returns a flight of steps that descends from the origin, with a carved arch behind it. */
 export function drawFerrySteps(): kit.Markup {
   return [
-    kit.repeat(6, (index) => {
+    kit.createSequence(6, (index) => {
       const half = 22 + index * 3.4;
       return [
         kit.drawRect(-half, index * 7, half * 2, 7.4, '#41628f'),
@@ -152,7 +152,7 @@ export function drawCamp(): kit.Markup {
   return [
     kit.drawGlow(-14, -24, 100, '#ffb45a', 0.5),
     kit.drawEllipse(0, -2, 88, 11, '#c48a5c', 0.8),
-    kit.repeat(9, (index, ratio) =>
+    kit.createSequence(9, (index, ratio) =>
       kit.drawAt(
         ratio * 164 - 82,
         8 + Math.sin(ratio * Math.PI) * 8,
@@ -201,7 +201,7 @@ export function drawCrystalOrgan(): kit.Markup {
     height: number,
     colors: string[],
   ): kit.Markup =>
-    kit.repeat(count, (index, ratio) =>
+    kit.createSequence(count, (index, ratio) =>
       kit.drawAt(
         (ratio - 0.5) * span,
         0,
@@ -243,7 +243,7 @@ export function drawQuietFalls(random: kit.Random): kit.Markup {
       ),
       kit.drawClipped(
         tier,
-        kit.repeat(half * 0.6, (index, ratio) => {
+        kit.createSequence(half * 0.6, (index, ratio) => {
           const x = (ratio - 0.5) * half * 2;
           return kit.drawStroke(
             `M${x * 0.7} ${y - height}Q${x} ${y - height} ${x} ${y - random.between(-6, 14)}`,

@@ -14,7 +14,7 @@ function paintCascades(canvas: kit.Canvas): void {
     [24, 728, 950],
     [22, 1388, 1602],
   ]) {
-    kit.paint(canvas, 'ground', [
+    kit.paintLayer(canvas, 'ground', [
       kit.drawSoftEllipse(x, (topY + bottomY) / 2, 28, (bottomY - topY) * 0.6, '#2cc0cc', 0.35),
       kit.drawAt(
         x,
@@ -31,7 +31,7 @@ function paintStairs(canvas: kit.Canvas): void {
   const treads = canvas.road.flatMap(([x], index) =>
     index % 2 === 0 && Math.abs(x - 195) > 104 ? [kit.traceLine([left[index], right[index]])] : [],
   );
-  kit.paint(canvas, 'road', kit.drawStroke(treads.join(''), '#4f7888', 2, 0.8));
+  kit.paintLayer(canvas, 'road', kit.drawStroke(treads.join(''), '#4f7888', 2, 0.8));
 }
 
 function placeLandmarks(canvas: kit.Canvas): void {
@@ -48,14 +48,14 @@ function placeLandmarks(canvas: kit.Canvas): void {
     [208, 680, landmarks.drawQuietFalls(random), 180],
   ];
   for (const [x, y, markup, width] of sprites)
-    kit.place(canvas, x, y, markup, { size: { width, height: 90 } });
+    kit.placeSprite(canvas, x, y, markup, { size: { width, height: 90 } });
   kit.markClearing(canvas, 222, 1585, 66, 32);
-  kit.paint(canvas, 'air', [
+  kit.paintLayer(canvas, 'air', [
     kit.drawEllipse(138, 1636, 32, 4, '#10587a', 0.9),
     kit.drawStroke('M108 1632.4q30 2 60 0M118 1638h40', '#a6fff0', 0.7, 0.7),
   ]);
   for (const [x, y] of kit.parsePoints('152,414 166,1346 140,1634')) {
-    kit.place(canvas, x, y, drawOndo(), {
+    kit.placeSprite(canvas, x, y, drawOndo(), {
       isFlipped: x > 200,
       scale: 0.9,
       size: { width: 60, height: 24 },
@@ -65,8 +65,8 @@ function placeLandmarks(canvas: kit.Canvas): void {
 
 function scatterFormations(canvas: kit.Canvas): void {
   for (const { focus, floorColor } of CHAMBERS.slice(1, -1)) {
-    kit.scatter(canvas, STALAGMITES, {
-      colors: [kit.lighten(floorColor, 0.3)],
+    kit.scatterSpecies(canvas, STALAGMITES, {
+      colors: [kit.lightenColor(floorColor, 0.3)],
       range: [focus[1], focus[1] + 100],
       spacing: 30,
       coverage: 0.55,
@@ -74,20 +74,20 @@ function scatterFormations(canvas: kit.Canvas): void {
       clusterSize: 70,
     });
   }
-  kit.scatter(canvas, CRYSTALS, {
+  kit.scatterSpecies(canvas, CRYSTALS, {
     colors: ['#c78cff', '#ff9ce0', '#9fd0ff'],
     range: [880, 950],
     spacing: 27,
     coverage: 0.9,
   });
-  kit.scatter(canvas, kit.GLOWING_MUSHROOMS, {
+  kit.scatterSpecies(canvas, kit.GLOWING_MUSHROOMS, {
     colors: ['#7dffe0', '#c8ff9a'],
     range: [1320, 1850],
     spacing: 32,
     coverage: 0.55,
     clusterSize: 60,
   });
-  kit.scatter(canvas, kit.FERN, {
+  kit.scatterSpecies(canvas, kit.FERN, {
     colors: ['#4fa85a', '#2f7c54', '#6cc05c'],
     range: [1985, 2090],
     spacing: 27,
@@ -168,10 +168,10 @@ const scene: kit.Scene = {
     kit.paintGlitter(canvas, 195, 230, 80, '#7dffe0', 100);
     paintIslet(canvas, '-20,262 50,252 130,262 160,278 120,296 60,330 -20,330');
     paintIslet(canvas, '410,250 340,256 310,274 340,300 410,320');
-    kit.place(canvas, 326, 232, landmarks.drawCrystalOrgan(), { scale: 0.72 });
-    kit.place(canvas, 74, 228, landmarks.drawQuietFalls(canvas.random), { scale: 0.58 });
-    kit.place(canvas, 232, 268, landmarks.drawFerry(), { scale: 1.05 });
-    kit.place(canvas, 116, 276, drawOndo(), { scale: 1.15 });
+    kit.placeSprite(canvas, 326, 232, landmarks.drawCrystalOrgan(), { scale: 0.72 });
+    kit.placeSprite(canvas, 74, 228, landmarks.drawQuietFalls(canvas.random), { scale: 0.58 });
+    kit.placeSprite(canvas, 232, 268, landmarks.drawFerry(), { scale: 1.05 });
+    kit.placeSprite(canvas, 116, 276, drawOndo(), { scale: 1.15 });
     kit.placeEach(canvas, STALAGMITES, kit.parsePoints('16,272 376,272'), ['#3a8ca0'], 1.7);
     kit.placeEach(
       canvas,

@@ -6,7 +6,7 @@ import { parseCurve, roughenLine } from '../../kit/contours';
 /** Paints the portrait at (`x`, `y`) among glowworms that thin out towards it. */
 export function paintVaultLights(canvas: kit.Canvas, x: number, y: number): void {
   const random = kit.createRandom('vault');
-  const lights = kit.repeat(520, (index) => {
+  const lights = kit.createSequence(520, (index) => {
     const angle = random.between(-0.15, 1.15) * Math.PI;
     const reach = 112 + 100 * random.between(0, 1) ** 0.8;
     const [lightX, lightY] = [Math.cos(angle) * reach, 22 - Math.sin(angle) * reach * 1.02];
@@ -22,7 +22,7 @@ export function paintVaultLights(canvas: kit.Canvas, x: number, y: number): void
           random.between(0.4, 0.9),
         );
   });
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'ground',
     kit.drawAt(x, y, [
@@ -36,14 +36,14 @@ export function paintVaultLights(canvas: kit.Canvas, x: number, y: number): void
 /** Paints the cover's ceiling. It omits the portrait, which would reveal the quest's ending. */
 export function paintGlowwormSky(canvas: kit.Canvas): void {
   const random = kit.createRandom('glowworm-sky');
-  const galaxy = kit.repeat(460, (index, ratio) => {
+  const galaxy = kit.createSequence(460, (index, ratio) => {
     const x = 30 + ratio * 330;
     const y = 124 - Math.sin(ratio * 2.4) * 62 + random.between(-1, 1) * random.between(6, 62);
     return index % 4 === 0
       ? drawGlowworm(x, y, random.between(0.5, 1.1), random.pick(['#7dffe0', '#6cc8ff']))
       : kit.drawCircle(x, y, random.between(0.3, 0.7), '#a6fff0', random.between(0.4, 1));
   });
-  kit.paint(canvas, 'ground', [
+  kit.paintLayer(canvas, 'ground', [
     galaxy,
     drawConstellations([
       '122,128 142,104 168,108 184,86 212,80 220,104 192,112 184,86',
@@ -54,7 +54,7 @@ export function paintGlowwormSky(canvas: kit.Canvas): void {
 
 export function paintFarTunnel(canvas: kit.Canvas): void {
   const arch = parseCurve('-54,0 -52,-40 -24,-70 20,-72 50,-42 56,0');
-  kit.paint(canvas, 'ground', [
+  kit.paintLayer(canvas, 'ground', [
     ['#3cbcb8', '#74e4cc', '#d0fff0'].map((color, index) =>
       kit.drawAt(195, 218, kit.drawPolygon(roughenLine(canvas.random, arch, 7, 2), color), {
         scale: 1 - index * 0.3,

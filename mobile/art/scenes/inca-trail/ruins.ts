@@ -22,12 +22,12 @@ export function drawRuin([x, y, width]: number[]): kit.Markup {
   return kit.drawAt(x, y, [
     kit.drawPath(
       `M${half - 9} 0V-12L${half - 4.5} -21L${half} -10V0Z`,
-      kit.darken(GRANITE.wall, 0.2),
+      kit.darkenColor(GRANITE.wall, 0.2),
     ),
-    kit.drawRect(-half - 4, -12.5, width - 2, 5, kit.darken(GRANITE.wall, 0.58)),
+    kit.drawRect(-half - 4, -12.5, width - 2, 5, kit.darkenColor(GRANITE.wall, 0.58)),
     kit.drawPath(
       `M${-half - 9} -1V-11L${-half - 4.5} -21L${-half} -10V0Z`,
-      kit.darken(GRANITE.wall, 0.36),
+      kit.darkenColor(GRANITE.wall, 0.36),
     ),
     kit.drawBlock(width, 10, 0, GRANITE),
     kit.drawStroke(`M${-half - 4.5} -21L${-half} -10H${half}L${half - 4.5} -21`, '#fff6dc', 1),
@@ -39,7 +39,10 @@ export function drawRuin([x, y, width]: number[]): kit.Markup {
 export function drawThatchedHouse([x, y, width]: number[], wall = GRANITE.wall): kit.Markup {
   const half = width / 2;
   return kit.drawAt(x, y, [
-    kit.drawPath(`M${-half - 10} 0V-12L${-half - 5} -26L${-half} -12V0Z`, kit.darken(wall, 0.36)),
+    kit.drawPath(
+      `M${-half - 10} 0V-12L${-half - 5} -26L${-half} -12V0Z`,
+      kit.darkenColor(wall, 0.36),
+    ),
     kit.drawBlock(width, 13, 0, { ...GRANITE, wall }),
     kit.drawRect(-half, -12, width, 3, GRANITE.window, 0.35),
     drawDoorway(0, 0, 8.5),
@@ -49,7 +52,10 @@ export function drawThatchedHouse([x, y, width]: number[], wall = GRANITE.wall):
     ),
     kit.drawStroke(
       kit
-        .repeat(width / 3, (index) => `M${-half - 3 + index * 3} ${-25 + (index % 3) * 3}l2.4 7`)
+        .createSequence(
+          width / 3,
+          (index) => `M${-half - 3 + index * 3} ${-25 + (index % 3) * 3}l2.4 7`,
+        )
         .join(''),
       '#9c6830',
       0.5,

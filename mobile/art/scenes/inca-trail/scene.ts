@@ -21,7 +21,7 @@ function paintHighAndes(canvas: kit.Canvas, peaks: string, baseY: number): void 
     [0.4, '#90c4ec'],
     [0.72, '#fff0cc'],
   ]);
-  kit.paint(canvas, 'sky', kit.drawGlow(380, baseY - 100, 190, '#fffbe4', 0.9));
+  kit.paintLayer(canvas, 'sky', kit.drawGlow(380, baseY - 100, 190, '#fffbe4', 0.9));
   kit.paintMountains(canvas, {
     peaks: parseRows(peaks),
     baseY,
@@ -110,7 +110,7 @@ function placeLandmarks(canvas: kit.Canvas): void {
   ];
   kit.placeLandmarkAt(canvas, 304, 1872, { width: 150, height: 24, markup: llactapata }, NO_SHADOW);
   kit.markClearing(canvas, 304, 1914, 90, 44);
-  kit.place(canvas, 206, 1999, settlements.drawSuspensionBridge());
+  kit.placeSprite(canvas, 206, 1999, settlements.drawSuspensionBridge());
   kit.placeLandmarkAt(canvas, 334, 2030, {
     width: 44,
     height: 28,
@@ -123,7 +123,7 @@ function placeLandmarks(canvas: kit.Canvas): void {
     { width: 36, height: 18, markup: ruins.drawRoundRuin() },
     { scale: 1.2 },
   );
-  kit.place(canvas, 228, 1142, ruins.drawSunGate(), NO_SHADOW);
+  kit.placeSprite(canvas, 228, 1142, ruins.drawSunGate(), NO_SHADOW);
   [
     settlements.drawWayllabamba(),
     settlements.drawPacaymayo(random),
@@ -143,27 +143,27 @@ function paintMap(canvas: kit.Canvas): void {
   paintStairs(canvas);
   placeLandmarks(canvas);
   kit.parsePoints('130,1630 158,1642 320,1624 290,1420').forEach(([x, y], index) =>
-    kit.place(canvas, x, y, settlements.drawLlama(index % 2 === 0 ? '#fff6e4' : '#7c4830'), {
+    kit.placeSprite(canvas, x, y, settlements.drawLlama(index % 2 === 0 ? '#fff6e4' : '#7c4830'), {
       isFlipped: x > 195,
       shadowWidth: 16,
       hazeFactor: 0,
     }),
   );
-  kit.scatter(canvas, settlements.CACTUS, {
+  kit.scatterSpecies(canvas, settlements.CACTUS, {
     colors: ['#4c9c6c'],
     range: [1800, 1960],
     spacing: 44,
     coverage: 0.5,
     scale: 0.75,
   });
-  kit.scatter(canvas, kit.EUCALYPTUS, {
+  kit.scatterSpecies(canvas, kit.EUCALYPTUS, {
     colors: ['#3c7c64', '#588c64'],
     range: [2010, 2180],
     spacing: 30,
     coverage: 0.45,
     edgeBias: 0.8,
   });
-  kit.scatter(canvas, kit.BUSH, {
+  kit.scatterSpecies(canvas, kit.BUSH, {
     colors: ['#7c9458', '#94a060'],
     range: [1740, 2100],
     spacing: 38,
@@ -171,14 +171,14 @@ function paintMap(canvas: kit.Canvas): void {
     clusterSize: 80,
     scale: 0.8,
   });
-  kit.scatter(canvas, kit.BOULDER, {
+  kit.scatterSpecies(canvas, kit.BOULDER, {
     colors: ['#c4a498'],
     range: [1400, 2130],
     spacing: 56,
     coverage: 0.42,
     scale: 0.9,
   });
-  kit.scatter(canvas, kit.GRASS, {
+  kit.scatterSpecies(canvas, kit.GRASS, {
     colors: ['#ffe490'],
     range: [1390, 2130],
     spacing: 28,
@@ -186,7 +186,7 @@ function paintMap(canvas: kit.Canvas): void {
     clusterSize: 80,
     scale: 1.2,
   });
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'air',
     kit
@@ -208,15 +208,15 @@ function paintCover(canvas: kit.Canvas): void {
   paintMassif(canvas, '-20,310 50,260 96,200 200,190 296,200 340,270 410,310', 380, FOREST);
   kit.placeLandmarkAt(canvas, 195, 226, ruins.drawMachuPicchu(), { ...NO_SHADOW, scale: 1.08 });
   paintCloudBanks(canvas, '10,250,100 376,262,110');
-  kit.place(
+  kit.placeSprite(
     canvas,
     50,
     290,
     drawTerraces({ count: 4, widths: [170, 250], bulge: 7, shrubColor: '#2c6c4c' }),
     NO_SHADOW,
   );
-  kit.place(canvas, 90, 292, settlements.drawLlama('#fff6e4'), { scale: 1.9, hazeFactor: 0 });
-  kit.paint(
+  kit.placeSprite(canvas, 90, 292, settlements.drawLlama('#fff6e4'), { scale: 1.9, hazeFactor: 0 });
+  kit.paintLayer(
     canvas,
     'air',
     kit.drawAt(122, 56, settlements.drawCondor(), { rotation: -12, scale: 0.8 }),

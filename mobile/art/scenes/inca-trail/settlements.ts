@@ -5,7 +5,7 @@ import { parseRows } from '../../kit/slopes';
 
 export function drawLlama(color: string): kit.Markup {
   return [
-    kit.drawStroke('M-5 0V-8M-2.6 0V-8M3 0V-8M5 0V-8', kit.darken(color, 0.14), 1.5),
+    kit.drawStroke('M-5 0V-8M-2.6 0V-8M3 0V-8M5 0V-8', kit.darkenColor(color, 0.14), 1.5),
     kit.drawPath(
       'M-8 -12Q-7 -15 3 -14L3.6 -23L4 -27L5.4 -24L6.6 -26.6L7.2 -23.4L10.6 -21.6V-20L7.4 -19.4Q8.4 -7 4 -6.4H-5Q-7.4 -7 -7 -11Z',
       color,
@@ -23,7 +23,7 @@ export const CACTUS: kit.Species = {
   draw: (random, color) => {
     const stems = `M0 0V-24M0 -7q-6 0 -6 -6v${-random.between(2, 6)}M0 -10q6 0 6 -6v${-random.between(1, 5)}`;
     return [
-      kit.drawStroke(stems, kit.darken(color), 3.8),
+      kit.drawStroke(stems, kit.darkenColor(color), 3.8),
       kit.drawAt(0.8, 0, kit.drawStroke(stems, color, 1.8)),
     ];
   },
@@ -45,7 +45,7 @@ export function drawWayllabamba(): kit.Landmark {
     ),
     parseRows('-8,-22,26 -46,-12,26 40,-12,30').map((house) => drawThatchedHouse(house, '#f0b47c')),
     kit.drawAt(40, -40, kit.drawSmoke(24)),
-    kit.repeat(13, (index) =>
+    kit.createSequence(13, (index) =>
       kit.drawAt(index * 7 - 62, 6 + Math.sin(index / 4) * 3, [
         maize,
         kit.drawCircle(0, -10.6, 1, '#ffe070'),
@@ -58,7 +58,7 @@ export function drawWayllabamba(): kit.Landmark {
 
 function drawTent([x, y]: number[], color: string): kit.Markup {
   return kit.drawAt(x, y, [
-    kit.drawPath('M-14 0Q-11 -16 0 -16T14 0Z', kit.darken(color, 0.28)),
+    kit.drawPath('M-14 0Q-11 -16 0 -16T14 0Z', kit.darkenColor(color, 0.28)),
     kit.drawPath('M-5 1Q-5 -15 1 -16Q11 -15 14 0Z', color),
     kit.drawPath('M0 0.6Q1 -9 4.4 -10Q8 -8 9 0.2Z', kit.toEmissive('#fff0b0')),
   ]);
@@ -96,7 +96,7 @@ function drawTrain(): kit.Markup {
     [-62, -22, 18].map((x) => [
       kit.drawPath(`M${x} -2V-13q0 -3 3 -3h31q4 0 4 5V-2Z`, '#1c4cb8'),
       kit.drawRect(x, -6.4, 38, 1.5, '#ffd440'),
-      kit.repeat(5, (index) => kit.drawRect(x + 3 + index * 6.6, -13, 4.6, 4.6, '#d8f0fc')),
+      kit.createSequence(5, (index) => kit.drawRect(x + 3 + index * 6.6, -13, 4.6, 4.6, '#d8f0fc')),
       [7, 31].map((offset) => kit.drawCircle(x + offset, -1.4, 2.2, '#2c2840')),
     ]),
   ];
@@ -148,7 +148,10 @@ export function drawSuspensionBridge(): kit.Markup {
   return [-6, 7].map((y) => [
     kit.drawStroke(
       kit
-        .repeat(11, (_, ratio) => `M${(ratio - 0.5) * 84} ${y}v${-6 - (ratio - 0.5) ** 2 * 72}`)
+        .createSequence(
+          11,
+          (_, ratio) => `M${(ratio - 0.5) * 84} ${y}v${-6 - (ratio - 0.5) ** 2 * 72}`,
+        )
         .join(''),
       '#5c3830',
       0.6,

@@ -23,7 +23,7 @@ function traceSpur(
   drift: number,
   width: number,
 ): kit.Pair[] {
-  const spine = kit.repeat(8, (index, ratio): kit.Pair => [
+  const spine = kit.createSequence(8, (index, ratio): kit.Pair => [
     x + drift * ratio + (index === 0 ? 0 : random.between(-4, 4)),
     y + length * ratio,
   ]);
@@ -51,7 +51,7 @@ export function paintMassif(
     point[1] < highest[1] ? point : highest,
   );
   const height = bottomY - summitY;
-  const spine = kit.repeat(14, (index, ratio): kit.Pair => [
+  const spine = kit.createSequence(14, (index, ratio): kit.Pair => [
     summitX - ratio * 50 + Math.min(index, 2) * random.between(-7, 7),
     summitY + ratio * height,
   ]);
@@ -70,13 +70,13 @@ export function paintMassif(
       return kit.drawPolygon(spur, isLit ? palette.shade : palette.lit, isLit ? 0.45 : 0.22);
     });
   kit.markSurface(canvas, 'land', outline);
-  kit.paint(canvas, 'ground', [
+  kit.paintLayer(canvas, 'ground', [
     kit.drawPolygon(
       outline,
       kit.createGradient([
-        kit.lighten(palette.lit, 0.2),
+        kit.lightenColor(palette.lit, 0.2),
         palette.lit,
-        kit.darken(palette.lit, 0.15),
+        kit.darkenColor(palette.lit, 0.15),
       ]),
     ),
     kit.drawClipped(kit.tracePolygon(outline), [
@@ -85,14 +85,14 @@ export function paintMassif(
     ]),
   ]);
   if (palette.crown) {
-    kit.paint(
+    kit.paintLayer(
       canvas,
       'ground',
       kit.drawClipped(kit.tracePolygon(outline), drawCrags(canvas, line, palette)),
     );
     paintScrub(canvas, outline, summitX, palette.crown, palette.shade);
   }
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'ground',
     kit.drawPolygon(
@@ -117,7 +117,7 @@ function drawCrags(canvas: kit.Canvas, crest: kit.Pair[], palette: Palette): kit
         : kit.mixColors('#7c84a8', palette.shade, 0.45);
     const slab = [
       kit.drawPath('M0 0L5 5L8 24L4 21L2 36L-3 22L-4 7Z', color),
-      kit.drawPath('M0 0L1 14L2 36L-3 22L-4 7Z', kit.darken(color, 0.2)),
+      kit.drawPath('M0 0L1 14L2 36L-3 22L-4 7Z', kit.darkenColor(color, 0.2)),
     ];
     return kit.drawAt(x - Math.sign(descent) * random.between(3, 14), y, slab, {
       scale: random.between(0.7, 1.4),
@@ -144,7 +144,7 @@ function paintScrub(
 
 export function paintCloudBanks(canvas: kit.Canvas, rows: string): void {
   for (const [x, y, width] of parseRows(rows)) {
-    kit.paint(canvas, 'ground', drawCloudBank(canvas, [x, y, width], '#ffffff', '#b4ccf0'));
+    kit.paintLayer(canvas, 'ground', drawCloudBank(canvas, [x, y, width], '#ffffff', '#b4ccf0'));
     kit.markClearing(canvas, x, y, width * 0.7, width * 0.3);
   }
 }
@@ -174,12 +174,12 @@ export function drawTerraces(terraces: Terraces): kit.Markup {
           y,
           random.between(5, 9),
           random.between(4, 6.5),
-          kit.darken(shrubColor, random.between(0, 0.25)),
+          kit.darkenColor(shrubColor, random.between(0, 0.25)),
         )
       : '';
-  const steps = kit.repeat(count, (index, ratio) => {
-    const half = kit.interpolate(...widths, ratio) / 2 + Math.sin(index * 2.4) * 3;
-    const edge = kit.repeat(30, (_, along): kit.Pair => [
+  const steps = kit.createSequence(count, (index, ratio) => {
+    const half = kit.interpolateValue(...widths, ratio) / 2 + Math.sin(index * 2.4) * 3;
+    const edge = kit.createSequence(30, (_, along): kit.Pair => [
       (along * 2 - 1) * half,
       bulge * Math.sin(along * Math.PI) ** 0.7 + Math.sin(along * 9 + index * 0.35) * half * 0.03,
     ]);
@@ -194,7 +194,7 @@ export function drawTerraces(terraces: Terraces): kit.Markup {
       kit.drawPolygon(
         tread,
         kit.createGradient(
-          [kit.darken(colors[1], 0.2), kit.sampleColors(colors, ratio), colors[0]],
+          [kit.darkenColor(colors[1], 0.2), kit.sampleColors(colors, ratio), colors[0]],
           'right',
         ),
       ),
@@ -216,7 +216,7 @@ export function drawTerraces(terraces: Terraces): kit.Markup {
 /** Paints the Urubamba far below, between the walls of its gorge. */
 export function paintGorgeRiver(canvas: kit.Canvas, course: string): void {
   const outline = kit.getRibbon(sampleCurve(course, 3), (_, ratio) => 0.5 + ratio * 7);
-  kit.paint(canvas, 'ground', [
+  kit.paintLayer(canvas, 'ground', [
     kit.drawStroke(kit.tracePolygon(outline), '#8cd8f0', 6, 0.2),
     kit.drawPolygon(outline, '#8cd0ec'),
   ]);

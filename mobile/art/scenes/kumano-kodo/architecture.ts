@@ -28,7 +28,13 @@ export function drawTorii(
       ),
     ),
     kit.drawRect(-half * 0.84, -height * 0.72, half * 1.68, beam, color),
-    kit.drawRect(-beam * 0.6, -height * 0.9, beam * 1.2, height * 0.19, kit.darken(color, 0.15)),
+    kit.drawRect(
+      -beam * 0.6,
+      -height * 0.9,
+      beam * 1.2,
+      height * 0.19,
+      kit.darkenColor(color, 0.15),
+    ),
     kit.drawPath(traceLintel(-height + beam * 0.9, half * 0.95), color),
     kit.drawPath(traceLintel(-height, half), capColor),
   ];
@@ -44,31 +50,34 @@ export function drawSweptRoof(
   const [eave, ridge] = [width / 2, ridgeWidth / 2];
   const edge = `M${-eave} -3Q${-eave * 0.7} 1 0 1T${eave} -3`;
   const outline = `${edge}Q${ridge + 3} ${-rise * 0.35} ${ridge} ${-rise}H${-ridge}Q${-ridge - 3} ${-rise * 0.35} ${-eave} -3Z`;
-  const ribs = kit.repeat(
+  const ribs = kit.createSequence(
     width / 4,
     (_, ratio) => `M${(ratio - 0.5) * ridgeWidth} ${-rise}L${(ratio - 0.5) * width * 0.9} 1`,
   );
   return [
     kit.drawPath(
       outline,
-      kit.createGradient([kit.darken(color, 0.25), color, kit.lighten(color, 0.3)], 'right'),
+      kit.createGradient(
+        [kit.darkenColor(color, 0.25), color, kit.lightenColor(color, 0.3)],
+        'right',
+      ),
     ),
-    kit.drawClipped(outline, kit.drawStroke(ribs.join(''), kit.darken(color, 0.4), 0.5, 0.5)),
-    kit.drawStroke(edge, kit.lighten(color, 0.55), 1.1),
-    kit.drawStroke(`M${-ridge} ${-rise}H${ridge}`, kit.darken(color, 0.4), 2),
+    kit.drawClipped(outline, kit.drawStroke(ribs.join(''), kit.darkenColor(color, 0.4), 0.5, 0.5)),
+    kit.drawStroke(edge, kit.lightenColor(color, 0.55), 1.1),
+    kit.drawStroke(`M${-ridge} ${-rise}H${ridge}`, kit.darkenColor(color, 0.4), 2),
   ];
 }
 
 /** Returns plastered bays in a timber frame, with a lamplit door in the middle. */
 export function drawFramedWall(width: number, height: number, frameColor: string): kit.Markup {
   const half = width / 2;
-  const posts = kit.repeat(
+  const posts = kit.createSequence(
     Math.round(width / 18) * 2 + 2,
     (_, ratio) => `M${(ratio - 0.5) * width} 0v${-height}`,
   );
   return [
     kit.drawRect(-half, -height, width, height, PLASTER),
-    kit.drawRect(-half, -height * 0.35, width, height * 0.35, kit.darken(frameColor, 0.15)),
+    kit.drawRect(-half, -height * 0.35, width, height * 0.35, kit.darkenColor(frameColor, 0.15)),
     kit.drawRect(-3.5, -height * 0.72, 7, height * 0.72, kit.toEmissive('#ffcc70')),
     kit.drawStroke(`${posts.join('')}M${-half} ${-height * 0.72}H${half}`, frameColor, 1.5),
     kit.drawRect(-half, -height, width, 3.4, DARK_COLOR, 0.45),
@@ -111,7 +120,7 @@ export function drawPagoda(): kit.Landmark {
       kit.drawStroke(`M${-width / 2 - 4} -3H${width / 2 + 4}`, PLASTER, 1.4, 1, '1 3.4'),
       kit.drawPath(
         `M${-width / 2} -15l-12 -6H${width / 2 + 12}l-12 6Z`,
-        kit.darken(VERMILION, 0.2),
+        kit.darkenColor(VERMILION, 0.2),
       ),
       kit.drawAt(
         0,
@@ -133,7 +142,7 @@ export function drawPagoda(): kit.Landmark {
     ),
     storeys,
     kit.drawStroke('M0 -100V-128', '#e8bc54', 1.4),
-    kit.repeat(6, (index) =>
+    kit.createSequence(6, (index) =>
       kit.drawEllipse(0, -105 - index * 3.2, 3.6 - index * 0.3, 0.9, '#e8bc54'),
     ),
   ];

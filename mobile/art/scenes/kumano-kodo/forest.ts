@@ -23,7 +23,7 @@ function drawSpire(
 ): kit.Markup {
   const half = height * random.between(0.22, 0.27);
   const sampleFlank = (sign: number): kit.Pair[] =>
-    kit.repeat(11, (index, ratio) => [
+    kit.createSequence(11, (index, ratio) => [
       sign * half * ratio ** 0.72 * (index % 2 === 0 ? 1 : 0.62),
       -height * (1 - Math.ceil(index / 2) / 5) - (index % 2 === 0 ? 0 : height * 0.17),
     ]);
@@ -53,21 +53,21 @@ function drawMaple(random: kit.Random, height: number, color: string): kit.Marku
 /** Paints cedars and a few maples at `points`, mixed towards the mist colour by `haze`. */
 export function paintTrees(canvas: kit.Canvas, points: kit.Pair[], height: number, haze = 0): void {
   const { random } = canvas;
-  const fade = (color: string): string => kit.mixColors(color, '#9cc8c8', haze);
+  const applyHaze = (color: string): string => kit.mixColors(color, '#9cc8c8', haze);
   const trees = points.map(([x, y]) => {
     const color = random.pick(CEDAR_COLORS);
     const tree =
       haze < 0.2 && random.chance(0.05)
-        ? drawMaple(random, height, fade(random.pick(MAPLE_COLORS)))
+        ? drawMaple(random, height, applyHaze(random.pick(MAPLE_COLORS)))
         : drawSpire(
             random,
             height * random.between(0.8, 1.3),
-            fade(color),
-            fade(kit.mixColors(color, '#7cb878', 0.26)),
+            applyHaze(color),
+            applyHaze(kit.mixColors(color, '#7cb878', 0.26)),
           );
     return kit.drawAt(x, y + 3, tree);
   });
-  kit.paint(canvas, 'ground', trees);
+  kit.paintLayer(canvas, 'ground', trees);
 }
 
 /** Paints a slope of cedars that fades into mist towards its foot. */
@@ -85,7 +85,7 @@ export function paintCedarRidge(
     ...sampleCurve(crest, treeHeight * 0.36),
     ...sampleArea(random, getBand(0, depth), treeHeight * 0.62),
   ];
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'ground',
     kit.drawPolygon(getBand(0, depth + 10), kit.mixColors(MOSS_COLOR, '#9cc8c8', haze)),
@@ -96,14 +96,14 @@ export function paintCedarRidge(
     treeHeight,
     haze,
   );
-  const mist = kit.repeat(40, (_, ratio) =>
+  const mist = kit.createSequence(40, (_, ratio) =>
     kit.drawPolygon(
-      getBand(depth * kit.interpolate(0.25, 1, ratio), depth + 120),
+      getBand(depth * kit.interpolateValue(0.25, 1, ratio), depth + 120),
       hazeColor,
       0.012 + ratio ** 3 * 0.22,
     ),
   );
-  kit.paint(canvas, 'ground', mist);
+  kit.paintLayer(canvas, 'ground', mist);
 }
 
 /** Paints long wisps of mist, given as `x,y,width`. */
@@ -113,7 +113,7 @@ export function paintWisps(canvas: kit.Canvas, rows: string): void {
     kit.drawSoftEllipse(x + 24, y - 13, width * 0.8, 5, '#ffffff', 0.8),
     kit.drawSoftEllipse(x - 20, y + 12, width * 0.9, 5, '#ffffff', 0.7),
   ]);
-  kit.paint(canvas, 'ground', wisps);
+  kit.paintLayer(canvas, 'ground', wisps);
 }
 
 /** Paints rice terraces that follow `crest`, each a step nearer than the last. */
@@ -129,35 +129,38 @@ export function paintPaddies(
       x,
       y + index * (8 + index * 0.5) + getNoise(x, index * 11) * Math.min(index * 2, 6),
     ]);
-  const terraces = kit.repeat(count, (index) => {
+  const terraces = kit.createSequence(count, (index) => {
     const color = colors[index % colors.length];
     const edge = sampleEdge(index + 1);
     return [
       kit.drawStroke(kit.traceLine(kit.movePoints(edge, 0, 1)), '#5c8440', 3.4),
       kit.drawPolygon(
         [...sampleEdge(index), ...[...edge].reverse()],
-        kit.createGradient([kit.darken(color, 0.1), kit.lighten(color, 0.12), color], 'right'),
+        kit.createGradient(
+          [kit.darkenColor(color, 0.1), kit.lightenColor(color, 0.12), color],
+          'right',
+        ),
       ),
       kit.drawStroke(
         kit.traceLine(kit.movePoints(edge, 0, -4)),
-        kit.darken(color, 0.3),
+        kit.darkenColor(color, 0.3),
         1.3,
         0.5,
         '0.1 4',
       ),
     ];
   });
-  kit.paint(canvas, 'ground', terraces.reverse());
+  kit.paintLayer(canvas, 'ground', terraces.reverse());
 }
 
 /** Paints the mossy bank that carries the road through the mist. */
 export function paintBank(canvas: kit.Canvas, road: kit.Pair[]): void {
   const line = kit.traceLine(kit.movePoints(road, 0, 5));
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'ground',
-    kit.repeat(9, (_, ratio) =>
-      kit.drawStroke(line, '#2c6c4c', kit.interpolate(54, 22, ratio), 0.05 + ratio * 0.2),
+    kit.createSequence(9, (_, ratio) =>
+      kit.drawStroke(line, '#2c6c4c', kit.interpolateValue(54, 22, ratio), 0.05 + ratio * 0.2),
     ),
   );
 }
@@ -165,12 +168,12 @@ export function paintBank(canvas: kit.Canvas, road: kit.Pair[]): void {
 /** Returns an ancient cedar, bound with a sacred rope if `isSacred`. */
 export function drawGiantCedar(random: kit.Random, height: number, isSacred: boolean): kit.Markup {
   const trunk = `M-17 2Q-9 -4 -8.5 -26L-5 ${-height}H5L8.5 -26Q9 -4 17 2Q0 6 -17 2Z`;
-  const boughs = kit.repeat(11, (index, ratio) => {
-    const reach = kit.interpolate(21, 3, ratio);
+  const boughs = kit.createSequence(11, (index, ratio) => {
+    const reach = kit.interpolateValue(21, 3, ratio);
     return kit.drawFoliage(
       random,
       (index % 2 === 0 ? -1 : 1) * reach * 0.7,
-      -height * kit.interpolate(0.62, 1.12, ratio),
+      -height * kit.interpolateValue(0.62, 1.12, ratio),
       reach + 5,
       9,
       kit.sampleColors(['#15504a', '#2c7454'], ratio),
@@ -223,7 +226,7 @@ export function paintMoss(canvas: kit.Canvas): void {
         random.pick(['#7fb04f', '#5c9448', '#9cc45c']),
       ),
     );
-  kit.paint(canvas, 'road', cushions);
+  kit.paintLayer(canvas, 'road', cushions);
 }
 
 /** Returns a maple bough that reaches in from the left of the origin. */

@@ -104,7 +104,7 @@ export function drawKoguchi(): kit.Landmark {
     kit.drawSoftEllipse(0, -8, 110, 28, '#b4d078', 0.9),
     kit.drawAt(-4, -12, [
       kit.drawRect(-52, -22, 104, 22, '#a8744c'),
-      kit.repeat(8, (index) => [
+      kit.createSequence(8, (index) => [
         kit.drawRect(-49 + index * 12.6, -17, 9.6, 9, kit.toEmissive('#ffe4a4')),
         kit.drawStroke(`M${-44.2 + index * 12.6} -17v9m-4.8 -4.5h9.6`, '#6b4a38', 0.6),
       ]),
@@ -130,7 +130,7 @@ export function paintNachiFalls(
   const topY = baseY - height;
   const edge = kit.movePoints(kit.parsePoints('-58,22 -36,6 -8,0 10,0 36,4 56,18'), x, topY);
   kit.paintCliff(canvas, edge, { height: height - 8, color: '#8c9c9c' });
-  kit.paint(canvas, 'ground', [
+  kit.paintLayer(canvas, 'ground', [
     kit.drawSoftEllipse(x, topY + height / 2, 30, height * 0.6, '#1c3444', 0.7),
     kit.drawAt(x, baseY, kit.drawWaterfall(random, 19, height, '#dcf2f4')),
   ]);

@@ -28,12 +28,12 @@ function paintMorning(canvas: kit.Canvas, sunX: number, sunY: number): void {
     [0.4, '#c4dccc'],
     [0.75, '#fbecc8'],
   ]);
-  kit.paint(canvas, 'sky', [
+  kit.paintLayer(canvas, 'sky', [
     kit.drawGlow(sunX, sunY, 110, '#ffd8a8', 0.7),
     kit.drawCircle(sunX, sunY, 25, '#f2704c'),
   ]);
   ['#a4c4c4', '#80acb4', '#5f969c'].forEach((color, index) => {
-    const crest = kit.repeat(11, (corner, ratio): kit.Pair => [
+    const crest = kit.createSequence(11, (corner, ratio): kit.Pair => [
       ratio * 440 - 25,
       sunY + 24 + index * 30 + Math.sin(corner * 1.9 + index * 2.3) * 20,
     ]);
@@ -55,7 +55,7 @@ function paintRidges(canvas: kit.Canvas, ridges: [string, number, number, number
 
 function paintUpperRidges(canvas: kit.Canvas): void {
   paintRidges(canvas, [['-20,330 80,310 170,256 250,196 320,186 410,214', 0.5, 22, 110]]);
-  kit.paint(canvas, 'ground', kit.drawPath('M130 400L230 240H390V400Z', '#3c6c68'));
+  kit.paintLayer(canvas, 'ground', kit.drawPath('M130 400L230 240H390V400Z', '#3c6c68'));
   landmarks.paintNachiFalls(canvas, 294, 392, 196);
   for (const flank of [
     '120,400 170,300 222,222 258,214 250,300 268,400',
@@ -63,7 +63,7 @@ function paintUpperRidges(canvas: kit.Canvas): void {
   ]) {
     paintTrees(canvas, sampleArea(canvas.random, kit.parsePoints(flank), 13), 28, 0.19);
   }
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'ground',
     kit.drawRect(
@@ -124,17 +124,17 @@ function paintLowerRidges(canvas: kit.Canvas): void {
 
 function placeWaysideShrines(canvas: kit.Canvas): void {
   for (const [x, y] of kit.parsePoints('156,1612 206,1598 226,1380 176,686 216,484 180,472')) {
-    kit.place(canvas, x, y, drawStoneLantern(), { hazeFactor: 0.2 });
+    kit.placeSprite(canvas, x, y, drawStoneLantern(), { hazeFactor: 0.2 });
   }
   for (const [x, y] of kit.parsePoints('76,1206 64,1214 326,1436 74,738'))
-    kit.place(canvas, x, y, drawJizo(), { hazeFactor: 0.2 });
-  kit.place(canvas, 176, 1722, drawTorii(58, 54, '#d0d4c4', '#8c9c88'), NO_SHADOW);
+    kit.placeSprite(canvas, x, y, drawJizo(), { hazeFactor: 0.2 });
+  kit.placeSprite(canvas, 176, 1722, drawTorii(58, 54, '#d0d4c4', '#8c9c88'), NO_SHADOW);
   for (const [x, y] of kit.parsePoints('268,990 262,1500 251,592'))
-    kit.place(canvas, x, y, drawTorii(46, 42, VERMILION), NO_SHADOW);
+    kit.placeSprite(canvas, x, y, drawTorii(46, 42, VERMILION), NO_SHADOW);
   parseRows(
     '338,1310,150,1 380,1370,170,0 14,1290,150,0 60,1440,120,1 14,1750,150,0 300,1770,130,1 370,1880,190,0',
   ).forEach(([x, y, height, ropeCount]) =>
-    kit.place(canvas, x, y, drawGiantCedar(canvas.random, height, ropeCount > 0), {
+    kit.placeSprite(canvas, x, y, drawGiantCedar(canvas.random, height, ropeCount > 0), {
       hazeFactor: 0.1,
       shadowWidth: 36,
     }),
@@ -185,7 +185,7 @@ function paintCover(canvas: kit.Canvas): void {
   ]);
   paintWisps(canvas, '60,150,110 340,150,100');
   paintPaddies(canvas, '-20,204 195,198 410,204', 11, RIPE_RICE_COLORS);
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'ground',
     kit.drawPath(
@@ -203,10 +203,10 @@ function paintCover(canvas: kit.Canvas): void {
   paintStairs(canvas);
   kit.placeLandmarkAt(canvas, 195, 232, landmarks.drawHongu(), { ...NO_SHADOW, scale: 1.2 });
   for (const [x, y] of kit.parsePoints('264,296 172,296'))
-    kit.place(canvas, x, y, drawStoneLantern(), { scale: 1.3, hazeFactor: 0 });
+    kit.placeSprite(canvas, x, y, drawStoneLantern(), { scale: 1.3, hazeFactor: 0 });
   kit.placeEach(canvas, kit.HERON, [[112, 262]], ['#ffffff'], 1.4);
   for (const [x, y] of kit.parsePoints('54,20 344,12'))
-    kit.paint(
+    kit.paintLayer(
       canvas,
       'air',
       kit.drawAt(x, y, drawMapleBough(canvas.random), { isFlipped: x > 195 }),

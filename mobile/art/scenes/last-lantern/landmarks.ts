@@ -1,7 +1,7 @@
 import { drawMoth } from './willow';
 import {
   createGradient,
-  darken,
+  darkenColor,
   drawArch,
   drawAt,
   drawBoat,
@@ -17,10 +17,10 @@ import {
   drawSoftEllipse,
   drawStroke,
   type Landmark,
-  lighten,
+  lightenColor,
   type Markup,
   type Random,
-  repeat,
+  createSequence,
   toEmissive,
 } from '../../kit';
 
@@ -54,7 +54,7 @@ export function drawCottage(): Landmark {
     drawGlow(-3, -9, 30, AMBER),
     drawArch(-3, 0, 12, 20, FLAME, BARK),
     drawStroke(
-      `M24 1L16 -30M31 1L22 -30${repeat(5, (index) => `M${22.8 - index * 1.4} ${-4 - index * 5.5}h6.6`).join('')}`,
+      `M24 1L16 -30M31 1L22 -30${createSequence(5, (index) => `M${22.8 - index * 1.4} ${-4 - index * 5.5}h6.6`).join('')}`,
       LIT_WOOD,
       1.2,
     ),
@@ -85,21 +85,21 @@ export function drawTeapotGate(): Landmark {
     ),
   ];
   const gate = [
-    repeat(6, (index, ratio) =>
+    createSequence(6, (index, ratio) =>
       drawStroke(
         `M${index * 8} -3V${-26 - Math.sin(ratio * Math.PI) * 7}`,
-        lighten(WOOD, ratio * 0.5),
+        lightenColor(WOOD, ratio * 0.5),
         3.6,
       ),
     ),
-    drawStroke('M-3 -8H43M-3 -22H43M0 -8L40 -22', darken(WOOD, 0.2), 2.2),
+    drawStroke('M-3 -8H43M-3 -22H43M0 -8L40 -22', darkenColor(WOOD, 0.2), 2.2),
   ];
   return {
     width: 104,
     height: 84,
     markup: [
       drawLightPool(4, 72),
-      drawStroke('M-44 0V-34M34 -10L56 -8M34 -20L56 -17M54 1V-22', darken(WOOD, 0.15), 3.6),
+      drawStroke('M-44 0V-34M34 -10L56 -8M34 -20L56 -17M54 1V-22', darkenColor(WOOD, 0.15), 3.6),
       drawAt(-36, 0, gate, { rotation: -4, scale: 1.25 }),
       drawStroke('M28 0Q32 -40 28 -82M32 -76H-4M29 -62L16 -76', WOOD, 4.4),
       drawStroke('M26.4 -4Q30 -40 26.6 -60M0 -75V-66', LIT_WOOD, 1.1),
@@ -116,7 +116,7 @@ export function drawToadstool(color: string): Markup {
     drawEllipse(0, -16, 13, 2.8, toEmissive('#ffe9d6')),
     drawPath(
       'M-14 -16Q-12 -29 0 -29T14 -16Q0 -19 -14 -16Z',
-      createGradient([toEmissive(lighten(color, 0.3)), toEmissive(color)]),
+      createGradient([toEmissive(lightenColor(color, 0.3)), toEmissive(color)]),
     ),
     [
       [-7, -21],
@@ -147,9 +147,9 @@ export function drawToadstoolBridge(): Landmark {
       ),
       drawPath(
         'M-56 -18Q0 -27 56 -17V-2Q0 -13 -56 -2Z',
-        createGradient([lighten(WOOD, 0.15), BARK]),
+        createGradient([lightenColor(WOOD, 0.15), BARK]),
       ),
-      drawStroke('M-46 -11Q-24 -15 -6 -15M6 -17Q28 -16 44 -12', darken(BARK, 0.3), 0.9),
+      drawStroke('M-46 -11Q-24 -15 -6 -15M6 -17Q28 -16 44 -12', darkenColor(BARK, 0.3), 0.9),
       drawStroke('M-52 -18.4Q0 -26.6 52 -17.6', '#62b0a4', 2.6, 1, '16 5 7 4'),
       drawEllipse(56, -9.5, 4.6, 7.6, '#d9ae94'),
       drawEllipse(56, -9.5, 2, 3.8, WOOD),
@@ -191,9 +191,9 @@ export function drawOwlsOak(random: Random): Landmark {
       drawStroke('M-8 -56Q-34 -60 -50 -80M8 -58Q36 -62 52 -84M0 -60V-96', BARK, 9),
       drawPath(
         'M-38 3Q-18 -4 -19 -30Q-22 -56 -14 -76H14Q22 -56 19 -30Q19 -4 40 3L16 1L8 5L-4 1L-16 5Z',
-        createGradient([darken(BARK, 0.3), BARK, '#a8747a'], 'right'),
+        createGradient([darkenColor(BARK, 0.3), BARK, '#a8747a'], 'right'),
       ),
-      drawStroke('M-13 -4Q-10 -12 -13 -22M2 -2V-16M12 -4Q10 -12 13 -22', darken(BARK, 0.4), 1),
+      drawStroke('M-13 -4Q-10 -12 -13 -22M2 -2V-16M12 -4Q10 -12 13 -22', darkenColor(BARK, 0.4), 1),
       crowns.map(([x, y, radiusX, radiusY]) =>
         drawFoliage(random, x, y, radiusX, radiusY, '#4a6fa8'),
       ),
@@ -216,7 +216,7 @@ export function drawOwlsOak(random: Random): Landmark {
 
 export function drawLanternBoat(): Markup {
   return [
-    repeat(7, (index) =>
+    createSequence(7, (index) =>
       drawEllipse(9, 4 + index * 2.2, 6 - index * 0.7, 0.6, FLAME, 0.85 - index * 0.1),
     ),
     drawStroke('M-2 -3V-22Q-2 -27 4 -27T9 -24', WOOD, 1.2),
@@ -234,11 +234,11 @@ export function drawLily(hasFlower: boolean): Markup {
 
 export function drawBluebellStair(random: Random): Landmark {
   const light = '#9fd4ff';
-  const steps = repeat(7, (index, ratio) => {
+  const steps = createSequence(7, (index, ratio) => {
     const half = 24 - ratio * 11;
     return drawAt(-30 + index * 7 + Math.sin(index) * 3, -index * 7, [
       drawPath(`M${-half} 0V-4Q0 -9 ${half} -4V0Q0 3 ${-half} 0Z`, BARK),
-      drawEllipse(0, -4.6, half, 2.8, lighten('#8f86cf', ratio * 0.5)),
+      drawEllipse(0, -4.6, half, 2.8, lightenColor('#8f86cf', ratio * 0.5)),
       drawStroke(`M${-half - 6} 1Q${-half} -4 ${-half + 8} -2T${half + 5} 0`, WOOD, 1.8),
     ]);
   });
@@ -255,7 +255,7 @@ export function drawBluebellStair(random: Random): Landmark {
         ]),
       ),
       steps.reverse(),
-      repeat(64, (index, ratio) => {
+      createSequence(64, (index, ratio) => {
         const rise = 1 - ratio;
         const x =
           index % 3 === 0

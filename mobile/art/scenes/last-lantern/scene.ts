@@ -61,10 +61,10 @@ function paintPond(canvas: kit.Canvas): void {
     true,
   );
   kit.paintWater(canvas, shore, { ...WATER, colors: ['#b48ad4', '#5f5fc0', '#33388f'] });
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'ground',
-    kit.repeat(34, () =>
+    kit.createSequence(34, () =>
       kit.drawCircle(
         random.between(72, 192),
         random.between(652, 712),
@@ -73,10 +73,10 @@ function paintPond(canvas: kit.Canvas): void {
       ),
     ),
   );
-  kit.place(canvas, 124, 680, landmarks.drawLanternBoat(), { scale: 1.7, hazeFactor: 0.2 });
+  kit.placeSprite(canvas, 124, 680, landmarks.drawLanternBoat(), { scale: 1.7, hazeFactor: 0.2 });
   kit
     .parsePoints('76,690 90,704 178,694 166,708 184,668 84,662')
-    .forEach(([x, y], index) => kit.place(canvas, x, y, landmarks.drawLily(index % 2 === 0)));
+    .forEach(([x, y], index) => kit.placeSprite(canvas, x, y, landmarks.drawLily(index % 2 === 0)));
   kit.placeEach(
     canvas,
     kit.REEDS,
@@ -99,7 +99,7 @@ function placeLanterns(canvas: kit.Canvas): void {
   kit.placeEach(canvas, kit.DEER, kit.parsePoints('312,752 338,764'), ['#d9c6f0'], 1.3);
   kit.placeEach(canvas, kit.FOX, [[296, 1330]], ['#f09a62'], 1.2);
   for (const [x, y] of kit.parsePoints('262,1138 282,1146 44,1086 66,948')) {
-    kit.place(canvas, x, y, landmarks.drawToadstool('#ff7f9e'), {
+    kit.placeSprite(canvas, x, y, landmarks.drawToadstool('#ff7f9e'), {
       scale: random.between(0.5, 0.85),
       size: { width: 28, height: 28 },
     });
@@ -107,7 +107,7 @@ function placeLanterns(canvas: kit.Canvas): void {
 }
 
 function scatterForest(canvas: kit.Canvas): void {
-  kit.scatter(canvas, kit.FIR, {
+  kit.scatterSpecies(canvas, kit.FIR, {
     colors: FIR_COLORS,
     range: [446, 790],
     spacing: 26,
@@ -115,7 +115,7 @@ function scatterForest(canvas: kit.Canvas): void {
     edgeBias: 0.9,
     scale: 1.15,
   });
-  kit.scatter(canvas, kit.OAK, {
+  kit.scatterSpecies(canvas, kit.OAK, {
     colors: OAK_COLORS,
     range: [790, 1040],
     spacing: 42,
@@ -123,7 +123,7 @@ function scatterForest(canvas: kit.Canvas): void {
     edgeBias: 0.9,
     scale: 1.4,
   });
-  kit.scatter(canvas, kit.FIR, {
+  kit.scatterSpecies(canvas, kit.FIR, {
     colors: FIR_COLORS,
     range: [1000, 1230],
     spacing: 30,
@@ -131,7 +131,7 @@ function scatterForest(canvas: kit.Canvas): void {
     edgeBias: 0.9,
     scale: 1.25,
   });
-  kit.scatter(canvas, kit.BIRCH, {
+  kit.scatterSpecies(canvas, kit.BIRCH, {
     colors: ['#5650a4', '#464c98', '#6652a6'],
     range: [1220, 1400],
     spacing: 31,
@@ -139,7 +139,7 @@ function scatterForest(canvas: kit.Canvas): void {
     edgeBias: 0.9,
     scale: 1.35,
   });
-  kit.scatter(canvas, kit.FIR, {
+  kit.scatterSpecies(canvas, kit.FIR, {
     colors: ['#171c4c', '#1c2158'],
     range: [1460, 1570],
     spacing: 34,
@@ -147,7 +147,7 @@ function scatterForest(canvas: kit.Canvas): void {
     edgeBias: 1.3,
     scale: 1.7,
   });
-  kit.scatter(canvas, kit.FLOWER_SPIKES, {
+  kit.scatterSpecies(canvas, kit.FLOWER_SPIKES, {
     colors: ['#8fa0ff', '#9fc4ff'],
     range: [470, 625],
     spacing: 17,
@@ -155,7 +155,7 @@ function scatterForest(canvas: kit.Canvas): void {
     clusterSize: 80,
     scale: 0.65,
   });
-  kit.scatter(canvas, kit.FERN, {
+  kit.scatterSpecies(canvas, kit.FERN, {
     colors: ['#3f7f9c', '#44639f'],
     range: [760, 1540],
     spacing: 36,
@@ -163,14 +163,14 @@ function scatterForest(canvas: kit.Canvas): void {
     clusterSize: 90,
     scale: 0.8,
   });
-  kit.scatter(canvas, kit.BOULDER, { colors: ['#6a68ac'], range: [960, 1220], spacing: 40 });
-  kit.scatter(canvas, kit.GLOWING_MUSHROOMS, {
+  kit.scatterSpecies(canvas, kit.BOULDER, { colors: ['#6a68ac'], range: [960, 1220], spacing: 40 });
+  kit.scatterSpecies(canvas, kit.GLOWING_MUSHROOMS, {
     colors: ['#7fe6dc', '#ff9ec0'],
     range: [740, 1510],
     spacing: 52,
     coverage: 0.45,
   });
-  kit.scatter(canvas, kit.GRASS, {
+  kit.scatterSpecies(canvas, kit.GRASS, {
     colors: ['#7f74c4', '#5a56a8'],
     range: [372, 1520],
     spacing: 22,
@@ -219,7 +219,7 @@ const scene: kit.Scene = {
     scatterForest(canvas);
     for (const y of [440, 780, 975]) kit.paintMist(canvas, y, '#b9a0e8', 0.16);
     kit.paintSpecks(canvas, [360, canvas.height], 110, FIREFLY_COLOR);
-    kit.paint(canvas, 'air', kit.drawAt(222, 1366, drawMoth(), { rotation: 24 }));
+    kit.paintLayer(canvas, 'air', kit.drawAt(222, 1366, drawMoth(), { rotation: 24 }));
   },
   paintCover: (canvas) => {
     paintNight(canvas, 92, 72);
@@ -231,7 +231,7 @@ const scene: kit.Scene = {
       shadowWidth: 0,
       hazeFactor: 0.05,
     });
-    kit.scatter(canvas, kit.FIR, {
+    kit.scatterSpecies(canvas, kit.FIR, {
       colors: FIR_COLORS,
       range: [268, 350],
       spacing: 24,
@@ -239,13 +239,13 @@ const scene: kit.Scene = {
       edgeBias: 1.6,
       scale: 1.25,
     });
-    kit.scatter(canvas, kit.GRASS, {
+    kit.scatterSpecies(canvas, kit.GRASS, {
       colors: ['#8f80cc'],
       range: [240, 320],
       spacing: 19,
       coverage: 0.5,
     });
-    kit.scatter(canvas, kit.GLOWING_MUSHROOMS, {
+    kit.scatterSpecies(canvas, kit.GLOWING_MUSHROOMS, {
       colors: ['#7fe6dc', '#ff9ec0'],
       range: [265, 315],
       spacing: 44,

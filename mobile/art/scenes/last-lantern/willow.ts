@@ -1,5 +1,5 @@
 import {
-  darken,
+  darkenColor,
   drawAt,
   drawCircle,
   drawEllipse,
@@ -13,7 +13,7 @@ import {
   type Markup,
   mixColors,
   type Random,
-  repeat,
+  createSequence,
   toEmissive,
 } from '../../kit';
 
@@ -40,7 +40,7 @@ function drawFronds(
   color: string,
   openingHalfWidth: number,
 ): Markup {
-  return repeat(count, (_, ratio) => {
+  return createSequence(count, (_, ratio) => {
     const x = (ratio - 0.5) * 142 + random.between(-2, 2);
     const topY = -70 - Math.sqrt(Math.max(1 - (x / 74) ** 2, 0)) * random.between(26, 56);
     const bottomY =
@@ -56,13 +56,13 @@ function drawFronds(
 }
 
 export function drawWillow(random: Random): Landmark {
-  const cocoons = repeat(15, (_, ratio) =>
+  const cocoons = createSequence(15, (_, ratio) =>
     drawAt((ratio - 0.5) * 122, -random.between(38, 88), [
       drawGlow(0, 0, 8, '#e8e4ff', 0.45),
       drawEllipse(0, 0, 1.8, 3.4, toEmissive('#f3f0ff')),
     ]),
   );
-  const moths = repeat(12, (_, ratio) =>
+  const moths = createSequence(12, (_, ratio) =>
     drawAt(
       50 + ratio * 34 + Math.sin(ratio * 25) * 19,
       -40 - ratio * 120 + random.between(-6, 6),
@@ -76,8 +76,8 @@ export function drawWillow(random: Random): Landmark {
     markup: [
       drawGlow(0, -58, 130, '#ffc98a', 0.5),
       drawSoftEllipse(0, 2, 92, 22, toEmissive(LIGHT_COLOR), 0.7),
-      drawFoliage(random, 0, -92, 62, 36, darken(LEAF_COLOR, 0.45)),
-      drawFronds(random, 50, darken(LEAF_COLOR, 0.5), 0),
+      drawFoliage(random, 0, -92, 62, 36, darkenColor(LEAF_COLOR, 0.45)),
+      drawFronds(random, 50, darkenColor(LEAF_COLOR, 0.5), 0),
       drawGlow(4, -34, 62, LIGHT_COLOR, 0.95),
       drawPath(
         'M-24 3Q-7 -2 -8 -28Q-10 -52 -30 -78L-25 -81Q-10 -66 -4 -52L-3 -92H3L4 -54Q14 -70 30 -80L33 -76Q9 -56 7 -30Q7 -4 25 3Q14 4 8 1L3 6L-4 1Q-12 5 -24 3Z',
@@ -88,8 +88,10 @@ export function drawWillow(random: Random): Landmark {
         [-34, -98, 24],
         [32, -100, 25],
         [-2, -114, 30],
-      ].map(([x, y, radius]) => drawFoliage(random, x, y, radius, 16, darken(LEAF_COLOR, 0.18))),
-      drawFronds(random, 34, darken(LEAF_COLOR, 0.2), 30),
+      ].map(([x, y, radius]) =>
+        drawFoliage(random, x, y, radius, 16, darkenColor(LEAF_COLOR, 0.18)),
+      ),
+      drawFronds(random, 34, darkenColor(LEAF_COLOR, 0.2), 30),
       drawFronds(random, 26, mixColors(LEAF_COLOR, '#e0d4ff', 0.4), 36),
       cocoons,
       drawStroke('M20 -66V-42', '#33224f', 0.8),

@@ -26,7 +26,7 @@ export function drawHut(width: number, style: kit.BuildingStyle, hasFlag = false
       kit.drawHouse(width, 13, style),
       kit.drawStroke(`M2 -3H${width / 2 + 6}`, '#8a6446', 0.8),
       kit.drawStroke(
-        kit.repeat(5, (_, ratio) => `M${2 + ratio * (width / 2 + 4)} 0v-3`).join(''),
+        kit.createSequence(5, (_, ratio) => `M${2 + ratio * (width / 2 + 4)} 0v-3`).join(''),
         '#8a6446',
         0.8,
       ),
@@ -66,9 +66,9 @@ export const TENT: kit.Species = {
   height: 11,
   hasShadow: true,
   draw: (_, color) => [
-    kit.drawPath('M-10 0Q-8 -11 0 -11Q7 -10 9 0Z', kit.darken(color, 0.25)),
+    kit.drawPath('M-10 0Q-8 -11 0 -11Q7 -10 9 0Z', kit.darkenColor(color, 0.25)),
     kit.drawPath('M-3 1Q-3 -9 0 -11Q7 -10 9 0Z', color),
-    kit.drawPath('M.5 .7Q1 -5 2.6 -6.5Q5 -4 5.6 .3Z', kit.darken(color, 0.7)),
+    kit.drawPath('M.5 .7Q1 -5 2.6 -6.5Q5 -4 5.6 .3Z', kit.darkenColor(color, 0.7)),
   ],
 };
 
@@ -142,23 +142,23 @@ export function paintSkogafoss(canvas: kit.Canvas): void {
     ];
     const talus = roughenLine(random, kit.movePoints(edge, 0, height * 0.72), 11, 4.5);
     kit.paintCliff(canvas, edge, { height, color: '#667068' });
-    kit.paint(canvas, 'ground', [
-      kit.drawPolygon(turf, kit.createGradient([kit.lighten(color, 0.2), color])),
+    kit.paintLayer(canvas, 'ground', [
+      kit.drawPolygon(turf, kit.createGradient([kit.lightenColor(color, 0.2), color])),
       kit.drawPolygon(
         [...kit.smoothPoints(talus), [footEndX, 392], [footStartX, 392]],
         kit.createGradient([
-          [0, kit.darken(color, 0.3)],
+          [0, kit.darkenColor(color, 0.3)],
           [0.8, '#7fb250'],
           [1, '#7fb250', 0],
         ]),
       ),
     ]);
   };
-  kit.paint(canvas, 'ground', [
+  kit.paintLayer(canvas, 'ground', [
     kit.drawPath(wall, kit.createGradient(['#3c4a50', '#232e3c'])),
     kit.drawClipped(
       wall,
-      kit.repeat(40, () =>
+      kit.createSequence(40, () =>
         kit.drawStroke(
           `M${random.between(100, 260)} ${random.between(245, 340)}v${random.between(10, 36)}`,
           '#66757a',
@@ -172,7 +172,7 @@ export function paintSkogafoss(canvas: kit.Canvas): void {
   paintTier('-20,296 30,284 84,292 132,306', 40, '#7fb04a');
   paintTier('206,246 240,234 276,244 292,262', 44, '#a2c652');
   paintTier('214,306 256,296 296,304 326,334', 36, '#94be4e');
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'ground',
     [
@@ -186,12 +186,12 @@ export function paintSkogafoss(canvas: kit.Canvas): void {
     bankWidth: 2,
   });
   kit.paintWater(canvas, parseLoop('96,366 170,360 252,364 240,396 170,408 110,410'), MELTWATER);
-  kit.paint(canvas, 'ground', [
+  kit.paintLayer(canvas, 'ground', [
     kit.drawAt(173, 374, kit.drawWaterfall(random, 72, 126, '#bfe4f2')),
     [140, 173, 206].map((x) => kit.drawSoftEllipse(x, 360, 42, 32, '#ffffff', 0.8)),
     kit.drawEllipse(173, 249, 30, 2.4, '#ffffff'),
   ]);
-  kit.paint(canvas, 'air', drawRainbow(190, 388, 70));
+  kit.paintLayer(canvas, 'air', drawRainbow(190, 388, 70));
   kit.markSurface(canvas, 'blocked', kit.parsePoints('-20,200 300,200 380,380 -20,400'));
 }
 
@@ -199,7 +199,7 @@ export function paintSkogafoss(canvas: kit.Canvas): void {
 export function paintFootbridge(canvas: kit.Canvas, fromY: number, toY: number): void {
   const deck = canvas.road.filter(([, y]) => y > fromY && y < toY);
   const leftEdge = kit.offsetLine(deck, () => -7);
-  kit.paint(canvas, 'road', [
+  kit.paintLayer(canvas, 'road', [
     kit.drawPolygon(
       kit.getRibbon(deck, () => 17),
       '#8a5f40',

@@ -56,7 +56,7 @@ export function drawPeak(
   const getNoise = kit.createNoise(random, 52);
   const lean = random.between(-0.12, 0.12) * halfWidth;
   /** `bearing` runs from -1 (left flank) to 1 (right flank), `descent` from 0 (summit) to 1. */
-  const project = (bearing: number, descent: number): kit.Pair => {
+  const projectPoint = (bearing: number, descent: number): kit.Pair => {
     const x =
       bearing *
         halfWidth *
@@ -65,10 +65,12 @@ export function drawPeak(
     const y = height * (descent - 1);
     return [x + getNoise(x * 2, y * 1.6) * halfWidth * 0.034 * Math.min(descent * 4, 1), y];
   };
-  const descend = (getBearing: (ratio: number) => number, from = 0, to = 1): kit.Pair[] =>
-    kit.repeat(26, (_, ratio) => project(getBearing(ratio), kit.interpolate(from, to, ratio)));
+  const traceDescent = (getBearing: (ratio: number) => number, from = 0, to = 1): kit.Pair[] =>
+    kit.createSequence(26, (_, ratio) =>
+      projectPoint(getBearing(ratio), kit.interpolateValue(from, to, ratio)),
+    );
   const outline = kit.smoothPoints(
-    [...descend(() => -1).reverse(), ...descend(() => 1).slice(1)],
+    [...traceDescent(() => -1).reverse(), ...traceDescent(() => 1).slice(1)],
     false,
     2,
   );
@@ -76,7 +78,7 @@ export function drawPeak(
   const shift = style.dip > 0.2 ? Math.floor(random.between(0, 5)) * 2 : 0;
   const bands = style.strata.map((_, index, strata) => {
     const top = -height * (1.04 - (index + random.between(-0.25, 0.25)) / strata.length);
-    const edge = kit.repeat(50, (__, ratio): kit.Pair => {
+    const edge = kit.createSequence(50, (__, ratio): kit.Pair => {
       const x = (ratio - 0.5) * halfWidth * 2.6;
       return [x, index === 0 ? -height * 2 : top + x * dip + getNoise(x, top * 0.6) * 4.5];
     });
@@ -86,10 +88,14 @@ export function drawPeak(
     );
   });
   const traceGully = (bearing: number, spread: number, from: number, to: number): kit.Pair[] => [
-    ...descend(() => bearing, from, to),
-    ...descend((ratio) => bearing - spread * Math.sin(ratio ** 1.3 * Math.PI), from, to).reverse(),
+    ...traceDescent(() => bearing, from, to),
+    ...traceDescent(
+      (ratio) => bearing - spread * Math.sin(ratio ** 1.3 * Math.PI),
+      from,
+      to,
+    ).reverse(),
   ];
-  const spine = descend((ratio) => Math.asin(Math.sin(ratio * 13 + lean)) * 0.09 - 0.08);
+  const spine = traceDescent((ratio) => Math.asin(Math.sin(ratio * 13 + lean)) * 0.09 - 0.08);
   return drawFaded(
     { x: -halfWidth * 1.4, y: -height - 4, width: halfWidth * 2.8, height: height + 4 },
     height * 0.26,
@@ -115,7 +121,7 @@ export function drawPeak(
           bearing < 0 ? 0.55 : 0.85,
         );
       }),
-      kit.drawStroke(kit.traceLine(descend(() => 1)), '#fff3d0', 2.4, 0.45),
+      kit.drawStroke(kit.traceLine(traceDescent(() => 1)), '#fff3d0', 2.4, 0.45),
     ]),
   );
 }
@@ -131,7 +137,7 @@ export function paintPeaks(
     const markup = kit.joinMarkup(
       drawPeak(kit.createRandom(`${x},${y}`), halfWidth, height, style),
     );
-    kit.paint(
+    kit.paintLayer(
       canvas,
       'ground',
       kit.drawAt(

@@ -20,7 +20,7 @@ export function paintNorthernSky(canvas: kit.Canvas, sunX: number, sunY: number)
     [330, 0.46, 70],
     [352, 0.41, 40],
   ];
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'sky',
     lenses.map(([x, ratio, radius]) =>
@@ -45,7 +45,7 @@ export function paintCoastAndPass(canvas: kit.Canvas): void {
     [374, 14],
     [351, 10],
   ]) {
-    kit.paint(
+    kit.paintLayer(
       canvas,
       'ground',
       kit.drawAt(x, 318, kit.drawRock(canvas.random, 9, height, '#55647a')),
@@ -121,7 +121,7 @@ export function paintValleyAndDesert(canvas: kit.Canvas): void {
     '#7aac48',
     '#3f6a40',
   );
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'ground',
     [
@@ -160,7 +160,7 @@ export function paintLake(canvas: kit.Canvas): void {
     bankColor: '#414c52',
     bankWidth: 2.5,
   });
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'ground',
     kit.drawClipped(
@@ -168,8 +168,8 @@ export function paintLake(canvas: kit.Canvas): void {
       kit.drawPath('M44 1330L92 1382L132 1334L166 1386L212 1320Z', '#2f7a6c', 0.28),
     ),
   );
-  kit.place(canvas, 128, 1388, drawSwan(), { scale: 1.5 });
-  kit.place(canvas, 168, 1382, drawSwan(), { scale: 1.35, isFlipped: true });
+  kit.placeSprite(canvas, 128, 1388, drawSwan(), { scale: 1.5 });
+  kit.placeSprite(canvas, 168, 1382, drawSwan(), { scale: 1.35, isFlipped: true });
 }
 
 export function paintHighlands(canvas: kit.Canvas): void {

@@ -29,10 +29,10 @@ function placeLandmarks(canvas: kit.Canvas): void {
   ];
   kit.markClearing(canvas, 186, 838, 66, 24);
   for (const [x, y, hut, scale] of huts) kit.placeLandmarkAt(canvas, x, y, hut, { scale });
-  kit.place(canvas, 232, 574, landmarks.drawCrater(), { scale: 0.95, hazeFactor: 0.2 });
-  kit.place(canvas, 286, 606, landmarks.drawCrater(), { scale: 1.15, hazeFactor: 0.2 });
+  kit.placeSprite(canvas, 232, 574, landmarks.drawCrater(), { scale: 0.95, hazeFactor: 0.2 });
+  kit.placeSprite(canvas, 286, 606, landmarks.drawCrater(), { scale: 1.15, hazeFactor: 0.2 });
   ['#3a3038', '#b8402f', '#3a3038'].forEach((color, index) =>
-    kit.place(canvas, 314 + index * 27, 436, landmarks.drawTurfHouse(color), {
+    kit.placeSprite(canvas, 314 + index * 27, 436, landmarks.drawTurfHouse(color), {
       hazeFactor: 0.2,
       shadowWidth: 26,
       size: { width: 30, height: 20 },
@@ -73,34 +73,34 @@ function placeLandmarks(canvas: kit.Canvas): void {
 }
 
 function scatterGroundDetail(canvas: kit.Canvas): void {
-  kit.scatter(canvas, kit.BIRCH, {
+  kit.scatterSpecies(canvas, kit.BIRCH, {
     colors: BIRCH_COLORS,
     range: [768, 880],
     spacing: 21,
     coverage: 0.85,
     scale: 1.1,
   });
-  kit.scatter(canvas, terrain.OBSIDIAN, {
+  kit.scatterSpecies(canvas, terrain.OBSIDIAN, {
     colors: ['#2a2840'],
     range: [1540, 1690],
     spacing: 34,
     coverage: 0.5,
     clusterSize: 80,
   });
-  kit.scatter(canvas, kit.BOULDER, {
+  kit.scatterSpecies(canvas, kit.BOULDER, {
     colors: ['#5a5e70'],
     range: [1050, 1270],
     spacing: 40,
     scale: 0.7,
   });
-  kit.scatter(canvas, terrain.MOSSY_LAVA, {
+  kit.scatterSpecies(canvas, terrain.MOSSY_LAVA, {
     colors: ['#44424f', '#383846'],
     range: [1964, 2036],
     spacing: 25,
     coverage: 1.2,
     scale: 1.15,
   });
-  kit.scatter(canvas, kit.FLOWER_SPIKES, {
+  kit.scatterSpecies(canvas, kit.FLOWER_SPIKES, {
     colors: ['#7a6ce0', '#9a86f0'],
     range: [424, 478],
     spacing: 15,
@@ -112,8 +112,13 @@ function scatterGroundDetail(canvas: kit.Canvas): void {
     [1300, 1465],
     [1880, 1955],
   ] satisfies kit.Pair[]) {
-    kit.scatter(canvas, kit.FLOWERS, { colors: ['#ffffff'], range, spacing: 28, clusterSize: 60 });
-    kit.scatter(canvas, kit.GRASS, {
+    kit.scatterSpecies(canvas, kit.FLOWERS, {
+      colors: ['#ffffff'],
+      range,
+      spacing: 28,
+      clusterSize: 60,
+    });
+    kit.scatterSpecies(canvas, kit.GRASS, {
       colors: ['#c2dc6a', '#3f7c44'],
       range,
       spacing: 28,
@@ -181,7 +186,7 @@ const scene: kit.Scene = {
       BIRCH_COLORS,
       1.05,
     );
-    kit.scatter(canvas, kit.FLOWER_SPIKES, {
+    kit.scatterSpecies(canvas, kit.FLOWER_SPIKES, {
       colors: ['#7a6ce0', '#9a86f0'],
       range: [298, 334],
       spacing: 15,

@@ -27,9 +27,9 @@ export function paintGlacier(canvas: kit.Canvas, outlineText: string, frontHeigh
   const { x, y, width, height } = kit.getBounds(outline);
   const front = roughenLine(random, kit.movePoints(outline, 0, frontHeight), 4, 1.6);
   const getNoise = kit.createNoise(random, 120);
-  const terraces = kit.repeat(height / 26, (_, ratio) => {
+  const terraces = kit.createSequence(height / 26, (_, ratio) => {
     const top = y + height * (0.16 + ratio * 0.7);
-    const edge = kit.repeat(40, (__, across): kit.Pair => [
+    const edge = kit.createSequence(40, (__, across): kit.Pair => [
       x + across * width,
       top + getNoise(across * width, top * 2) * 9,
     ]);
@@ -42,7 +42,7 @@ export function paintGlacier(canvas: kit.Canvas, outlineText: string, frontHeigh
       kit.drawStroke(kit.traceLine(edge), '#ffffff', 1.2, 0.9),
     ];
   });
-  const crevasses = kit.repeat((width * height) / 420, () => {
+  const crevasses = kit.createSequence((width * height) / 420, () => {
     const depth = random.between(0.1, 1) ** 0.45;
     const step = random.between(4, 10) * depth;
     return kit.drawPath(
@@ -52,7 +52,7 @@ export function paintGlacier(canvas: kit.Canvas, outlineText: string, frontHeigh
     );
   });
   for (const edge of [outline, front]) kit.markSurface(canvas, 'blocked', edge);
-  kit.paint(canvas, 'ground', [
+  kit.paintLayer(canvas, 'ground', [
     kit.drawPolygon(kit.movePoints(front, -2, 3), canvas.shadowColor, 0.25),
     kit.drawPolygon(front, '#5fb2d8'),
     kit.drawClipped(
@@ -91,7 +91,7 @@ export function paintPatches(
   for (const [x, y, radius] of patches) {
     const random = kit.createRandom(`${x},${y}`);
     const outline = kit.smoothPoints(
-      kit.repeat(14, (index): kit.Pair => {
+      kit.createSequence(14, (index): kit.Pair => {
         const angle = (index / 14) * 2 * Math.PI;
         const reach = radius * random.between(0.55, 1.25);
         return [x + Math.cos(angle) * reach, y + Math.sin(angle) * reach * 0.3];
@@ -99,7 +99,7 @@ export function paintPatches(
       true,
       3,
     );
-    kit.paint(canvas, 'ground', [
+    kit.paintLayer(canvas, 'ground', [
       kit.drawPolygon(kit.movePoints(outline, -0.6, 2), edgeColor),
       kit.drawPolygon(outline, color),
     ]);
@@ -117,7 +117,7 @@ export function paintBraidedRiver(canvas: kit.Canvas, courseText: string, width:
       course,
       ([x, y]) => width * (lane + getNoise(x * 0.7, y + lane * 200) * 0.06),
     );
-    return kit.repeat(3, (index) => {
+    return kit.createSequence(3, (index) => {
       const start = Math.round(index * 36 + (laneIndex % 2) * 16 + random.between(0, 6));
       const thickness = width * random.between(0.17, 0.3);
       return kit.getRibbon(
@@ -133,7 +133,7 @@ export function paintBraidedRiver(canvas: kit.Canvas, courseText: string, width:
     bankColor: '#8a8c92',
     bankWidth: 3,
   });
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'ground',
     bars.map((bar) => [
@@ -163,12 +163,12 @@ export function paintStrata(
   colors: string[],
 ): void {
   const getNoise = kit.createNoise(kit.createRandom(`strata-${top}`), 230);
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'ground',
-    kit.repeat((bottom - top) / 12, (index, ratio) => {
-      const y = kit.interpolate(top, bottom, ratio);
-      const line = kit.repeat(60, (_, across): kit.Pair => [
+    kit.createSequence((bottom - top) / 12, (index, ratio) => {
+      const y = kit.interpolateValue(top, bottom, ratio);
+      const line = kit.createSequence(60, (_, across): kit.Pair => [
         across * 410 - 10,
         y + getNoise(across * 390, y * 0.7) * 16,
       ]);
@@ -190,13 +190,13 @@ export function paintCanyon(canvas: kit.Canvas): void {
     2.5,
   );
   kit.paintCliff(canvas, rim, { height: 36, color: '#a4604e' });
-  kit.paint(canvas, 'ground', [
+  kit.paintLayer(canvas, 'ground', [
     kit.drawStroke(kit.traceLine(rim), '#8fb84a', 3),
     kit.drawStroke(kit.traceLine(kit.movePoints(kit.smoothPoints(rim), 0, 33)), '#2a2434', 14),
     kit.drawStroke(kit.traceLine(kit.movePoints(kit.smoothPoints(rim), 0, 33)), '#8fd0e0', 4),
   ]);
   const nearRim = roughenLine(canvas.random, kit.movePoints(rim, 0, 38), 10, 2.5);
-  kit.paint(canvas, 'ground', [
+  kit.paintLayer(canvas, 'ground', [
     kit.drawPolygon(
       [...nearRim, [410, 1320], [-20, 1320]],
       kit.createGradient(['#565a66', '#363846', '#262834']),
@@ -208,12 +208,12 @@ export function paintCanyon(canvas: kit.Canvas): void {
 /** Paints wind ripples on the black sand between `top` and `bottom`. */
 export function paintSandRipples(canvas: kit.Canvas, top: number, bottom: number): void {
   const getNoise = kit.createNoise(canvas.random, 190);
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'ground',
-    kit.repeat((bottom - top) / 8, (_, ratio) => {
-      const y = kit.interpolate(top, bottom, ratio);
-      const line = kit.repeat(50, (__, across): kit.Pair => [
+    kit.createSequence((bottom - top) / 8, (_, ratio) => {
+      const y = kit.interpolateValue(top, bottom, ratio);
+      const line = kit.createSequence(50, (__, across): kit.Pair => [
         across * 390,
         y + getNoise(across * 390, y * 1.4) * 10,
       ]);
@@ -229,7 +229,7 @@ export function paintSandRipples(canvas: kit.Canvas, top: number, bottom: number
 /** Paints a plume of steam that rises `height` units from a vent at (`x`, `y`). */
 export function paintSteam(canvas: kit.Canvas, x: number, y: number, height: number): void {
   const random = kit.createRandom(`${x},${y}`);
-  const puffs = kit.repeat(22, (_, ratio) => {
+  const puffs = kit.createSequence(22, (_, ratio) => {
     const radius = height * (0.025 + ratio * 0.15) * random.between(0.7, 1.15);
     const centerX =
       Math.sin(ratio * 6) * height * 0.05 -
@@ -237,7 +237,7 @@ export function paintSteam(canvas: kit.Canvas, x: number, y: number, height: num
       random.between(-0.6, 0.6) * radius;
     return traceEllipse(centerX, -height * ratio ** 1.3, radius);
   });
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'air',
     kit.drawAt(x, y, [

@@ -34,7 +34,7 @@ export function drawSummit(): kit.Landmark {
     kit.drawEllipse(0, -18, 17, 4.8, '#f7c04e'),
     kit.drawPath('M-14 -18L-2 -19L0 -22L2 -19L14 -18L2 -17L0 -14L-2 -17Z', '#a0563a'),
   ];
-  const stairs = kit.repeat(11, (step) => [
+  const stairs = kit.createSequence(11, (step) => [
     kit.drawRect(24 + step * 4.4, 6 + step * 2.6, 15, 5, '#b98a8a'),
     kit.drawRect(24 + step * 4.4, 6 + step * 2.6, 15, 1.6, '#fff0d4'),
   ]);
@@ -49,7 +49,9 @@ export function drawFunicularStation(): kit.Landmark {
   const car = [
     kit.drawPath('M-17 -2V-14Q-17 -17 -13 -17H14Q18 -17 18 -12V-2Z', '#1fa463'),
     kit.drawRect(-14, -16, 29, 3, '#d8f4f4'),
-    kit.repeat(4, (index) => kit.drawPath(`M${-15 + index * 8} -11.5h5.6l3 5h-5.6Z`, '#eafafa')),
+    kit.createSequence(4, (index) =>
+      kit.drawPath(`M${-15 + index * 8} -11.5h5.6l3 5h-5.6Z`, '#eafafa'),
+    ),
     kit.drawRect(-17, -4, 35, 1.4, '#ffe9a0'),
   ];
   const track = [

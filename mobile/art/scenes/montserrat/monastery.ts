@@ -14,7 +14,7 @@ function drawWing([x, y, width, height]: number[], wall: string): kit.Markup {
       Math.floor((height - 4) / 8),
       STONE.window,
     ),
-    kit.drawPath(`M${-half - 8} ${-height}l6 -6H${half - 4}l6 6Z`, kit.darken(STONE.roof)),
+    kit.drawPath(`M${-half - 8} ${-height}l6 -6H${half - 4}l6 6Z`, kit.darkenColor(STONE.roof)),
     kit.drawPath(`M${-half} ${-height}l1 -6H${half - 4}l6 6Z`, STONE.roof),
     kit.drawCornice(0, -height + 1.6, width + 2, wall),
   ]);
@@ -59,7 +59,7 @@ export function drawSquare(canvas: kit.Canvas): kit.Landmark {
   const drawCandles = (x: number): kit.Markup => [
     kit.drawGlow(x, -5, 24, '#ffcf7a', 0.6),
     kit.drawRect(x - 13, -10, 26, 10, '#59405c'),
-    kit.repeat(14, (index) =>
+    kit.createSequence(14, (index) =>
       kit.drawRect(
         x - 11.6 + (index % 7) * 3.5,
         index < 7 ? -8.8 : -4.4,

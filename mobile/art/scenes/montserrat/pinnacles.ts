@@ -7,7 +7,7 @@ const SCRUB_COLOR = '#4f7f5c';
 /** Returns a rounded conglomerate needle, mixed towards the haze colour by `haze` (0 to 1). */
 function drawPinnacle(canvas: kit.Canvas, width: number, height: number, haze: number): kit.Markup {
   const { random } = canvas;
-  const fade = (color: string): string => kit.mixColors(color, canvas.hazeColor, haze);
+  const applyHaze = (color: string): string => kit.mixColors(color, canvas.hazeColor, haze);
   const getNoise = kit.createNoise(random, width * 1.7);
   const lean = random.between(-0.05, 0.05);
   const capHeight = width * random.between(0.42, 0.62);
@@ -19,36 +19,36 @@ function drawPinnacle(canvas: kit.Canvas, width: number, height: number, haze: n
     return [(side * width * cap * bulge) / 2 + sway, depth - height];
   };
   const sampleEdge = (side: number, roughness = 0): kit.Pair[] =>
-    kit.repeat(44, (_, ratio) => {
+    kit.createSequence(44, (_, ratio) => {
       const depth = ratio ** 1.8 * height;
       const overhang =
         roughness * (getNoise(side * 70, depth * 1.7) - 3.4 * Math.exp(-depth / (capHeight * 0.5)));
       return getPoint(side + overhang, depth);
     });
   const drawLeftOf = (side: number, color: string): string =>
-    kit.drawPolygon([...sampleEdge(-1.6).reverse(), ...sampleEdge(side, 0.22)], fade(color));
+    kit.drawPolygon([...sampleEdge(-1.6).reverse(), ...sampleEdge(side, 0.22)], applyHaze(color));
   const outline = kit.tracePolygon([...sampleEdge(-1).reverse(), ...sampleEdge(1)]);
-  const strata = kit.repeat(height / 34, (_, ratio) => {
-    const depth = kit.interpolate(capHeight, height * 0.9, ratio) + random.between(-11, 11);
+  const strata = kit.createSequence(height / 34, (_, ratio) => {
+    const depth = kit.interpolateValue(capHeight, height * 0.9, ratio) + random.between(-11, 11);
     const [startX, y] = getPoint(-1, depth);
     const length = width * random.between(0.45, 1.15);
     const crack = `M${startX} ${y}q${length / 2} ${width * 0.15} ${length} 1`;
     return [
-      kit.drawAt(0, 1.4, kit.drawStroke(crack, fade(ROCK_COLORS.highlight), 1, 0.3)),
+      kit.drawAt(0, 1.4, kit.drawStroke(crack, applyHaze(ROCK_COLORS.highlight), 1, 0.3)),
       kit.drawPath(
         `${crack}q${-length / 2} ${width * 0.15 - 4} ${-length} -2Z`,
-        fade('#5f4c84'),
+        applyHaze('#5f4c84'),
         0.42,
       ),
     ];
   });
   const footShade = kit.createGradient([
-    [0.25, fade('#6a5896'), 0],
-    [1, fade('#54508c'), 0.8],
+    [0.25, applyHaze('#6a5896'), 0],
+    [1, applyHaze('#54508c'), 0.8],
   ]);
   const [scrubX, scrubY] = getPoint(random.pick([-0.85, 0.85]), height * random.between(0.3, 0.6));
   return [
-    kit.drawPath(outline, fade(ROCK_COLORS.highlight)),
+    kit.drawPath(outline, applyHaze(ROCK_COLORS.highlight)),
     kit.drawClipped(outline, [
       drawLeftOf(0.72, ROCK_COLORS.lit),
       drawLeftOf(0.02, ROCK_COLORS.middle),
@@ -64,7 +64,7 @@ function drawPinnacle(canvas: kit.Canvas, width: number, height: number, haze: n
             scrubY + index * 3,
             5,
             3.6,
-            fade(SCRUB_COLOR),
+            applyHaze(SCRUB_COLOR),
           ),
         )
       : '',
@@ -83,7 +83,7 @@ export function paintPinnacles(canvas: kit.Canvas, baseY: number, rows: string, 
         drawPinnacle(canvas, width * random.between(0.5, 0.66), height * heightRatio, haze),
       );
     const hasShoulders = width > 36;
-    kit.paint(canvas, 'ground', [
+    kit.paintLayer(canvas, 'ground', [
       hasShoulders
         ? drawShoulder(1, 1 - random.between(0.25, 0.5) * Math.min(width / height, 0.8))
         : '',
@@ -105,7 +105,7 @@ export function paintSkyline(
   getTopY: (x: number) => number,
 ): void {
   const { random } = canvas;
-  const rows = kit.repeat(24, (index) => {
+  const rows = kit.createSequence(24, (index) => {
     const x = ((index * 7) % 24) * 17 + random.between(-4, 4);
     return [x, getTopY(x) + random.between(-14, 16), random.between(20, 34)].join(',');
   });

@@ -35,7 +35,7 @@ function paintDawn(canvas: kit.Canvas, sunX: number, sunY: number): void {
 
 function paintCloudBanks(canvas: kit.Canvas, rows: string): void {
   for (const [x, y, width] of parseRows(rows)) {
-    kit.paint(canvas, 'ground', drawCloudBank(canvas, [x, y, width], '#fff1e6', '#dcbcdc'));
+    kit.paintLayer(canvas, 'ground', drawCloudBank(canvas, [x, y, width], '#fff1e6', '#dcbcdc'));
     kit.markClearing(canvas, x, y, width * 0.7, width * 0.3);
   }
 }
@@ -158,7 +158,7 @@ function paintValley(canvas: kit.Canvas): void {
 
 /** Shades the rock behind a building, whose stone has the same colour. */
 function paintRecess(canvas: kit.Canvas, [x, y]: kit.Pair): void {
-  kit.paint(canvas, 'ground', kit.drawSoftEllipse(x - 6, y - 10, 125, 100, '#463c86', 0.8));
+  kit.paintLayer(canvas, 'ground', kit.drawSoftEllipse(x - 6, y - 10, 125, 100, '#463c86', 0.8));
 }
 
 function paintMap(canvas: kit.Canvas): void {
@@ -184,25 +184,25 @@ function paintMap(canvas: kit.Canvas): void {
   kit.placeLandmarkAt(canvas, 142, 778, landmarks.drawSummit(), NO_SHADOW);
   kit.placeLandmark(canvas, 4, drawSquare(canvas), NO_SHADOW);
   kit.placeLandmark(canvas, 5, drawSantaCova(canvas), { ...NO_SHADOW, scale: 1.1 });
-  kit.place(canvas, 47, 860, landmarks.drawIbex());
-  kit.paint(canvas, 'air', [
+  kit.placeSprite(canvas, 47, 860, landmarks.drawIbex());
+  kit.paintLayer(canvas, 'air', [
     kit.drawStroke('M328 1390L400 1476', '#43344f', 0.8),
     kit.drawAt(352, 1418, landmarks.drawCableCar()),
   ]);
-  kit.scatter(canvas, kit.ROUND_TREE, {
+  kit.scatterSpecies(canvas, kit.ROUND_TREE, {
     colors: ['#8aa583', '#74966f'],
     range: [1600, 1750],
     spacing: 29,
     coverage: 0.55,
   });
-  kit.scatter(canvas, kit.CYPRESS, {
+  kit.scatterSpecies(canvas, kit.CYPRESS, {
     colors: ['#2f6250'],
     range: [1420, 1810],
     spacing: 34,
     coverage: 0.36,
     edgeBias: 0.4,
   });
-  kit.scatter(canvas, kit.createFloweringShrub('#4f7f5c'), {
+  kit.scatterSpecies(canvas, kit.createFloweringShrub('#4f7f5c'), {
     colors: ['#c9a6f0', '#ffd45e'],
     range: [440, 1780],
     spacing: 50,
@@ -222,7 +222,7 @@ function paintCover(canvas: kit.Canvas): void {
     250,
     '150,58,46 242,72,44 196,55,70 108,84,44 282,108,40 70,124,40 222,118,46 134,124,44 316,156,36',
   );
-  kit.place(canvas, 196, 58, landmarks.drawSummit().markup, { scale: 0.52, hazeFactor: 0 });
+  kit.placeSprite(canvas, 196, 58, landmarks.drawSummit().markup, { scale: 0.52, hazeFactor: 0 });
   paintLedge(canvas, '-20,280 60,244 130,226 260,226 330,244 410,286', 380);
   paintPinnacles(canvas, 340, '140,240,50 92,250,44 290,244,48', 0.04);
   paintOaks(canvas, sampleCurve('70,318 150,300 210,270', 15), 12);
@@ -233,7 +233,7 @@ function paintCover(canvas: kit.Canvas): void {
   paintPinnacles(canvas, 350, '14,208,52 52,258,44 378,222,50 340,270,42');
   paintOaks(canvas, kit.parsePoints('0,304 26,316 54,310 78,324 4,326 46,328'), 15);
   paintOaks(canvas, kit.parsePoints('388,302 362,314 330,312 304,324 384,326 340,328'), 15);
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'ground',
     kit.drawRect(

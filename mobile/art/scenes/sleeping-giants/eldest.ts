@@ -59,7 +59,7 @@ export function drawShoulder(): kit.Markup {
     drawCap('-270,-90 -200,-82 -168,-44 -126,-12 -50,-12', 13, '#ece4f0'),
     drawStone('M6 60H104Q124 110 134 190H30Q8 130 6 60Z', [
       drawCrease('M14 104Q64 124 118 98M18 120Q68 140 124 114', 1.8, 0.55),
-      kit.repeat(6, (index, ratio) =>
+      kit.createSequence(6, (index, ratio) =>
         drawCrease(
           `M${26 + index * 15} ${116 + Math.sin(ratio * 3.6) * 6}l4 -4l4 4l-4 4Z`,
           0.9,
@@ -72,7 +72,7 @@ export function drawShoulder(): kit.Markup {
     kit.drawPath(robe, kit.createGradient(['#c9b478', '#a89444', '#7c6c3c'])),
     kit.drawClipped(
       robe,
-      kit.repeat(5, (index) =>
+      kit.createSequence(5, (index) =>
         kit.drawPath(
           `M${-100 + index * 12} -12Q${-110 + index * 34} 90 ${-280 + index * 70} ${90 + index * 22}Q${-96 + index * 34} 108 ${-100 + index * 12} -12Z`,
           '#524030',

@@ -203,7 +203,7 @@ export function drawEmptyBed(): kit.Markup {
         1.2,
         0.7,
       ),
-      kit.repeat(7, () =>
+      kit.createSequence(7, () =>
         kit.drawAt(
           random.between(-36, 50),
           random.between(-6, 26),

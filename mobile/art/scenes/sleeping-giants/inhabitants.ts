@@ -14,7 +14,7 @@ export const FEATHER_GRASS: kit.Species = {
   height: 12,
   hasShadow: false,
   draw: (random, color) =>
-    kit.repeat(5, (index) => {
+    kit.createSequence(5, (index) => {
       const height = random.between(8, 15);
       const lean = index * 2.6 - 7;
       return [
@@ -35,7 +35,7 @@ export const HORSE: kit.Species = {
       [
         kit.drawStroke(
           'M-6.6 0L-7 -4L-5.6 -8M-3.6 0L-4.4 -8M3 0V-8M5.6 0L4.6 -8',
-          kit.darken(color, 0.3),
+          kit.darkenColor(color, 0.3),
           1.3,
         ),
         kit.drawPath(
@@ -70,7 +70,7 @@ export function drawWindmill(): kit.Markup {
     kit.drawCylinder(21, 13, 28, '#fff0da'),
     kit.drawArch(1, 1, 5, 9, '#6b3c2c'),
     kit.drawAt(0, -27, kit.drawRoof('dome', 17, 12, '#c8402f')),
-    kit.repeat(4, (index) => kit.drawAt(2, -29, sail, { rotation: 32 + index * 90 })),
+    kit.createSequence(4, (index) => kit.drawAt(2, -29, sail, { rotation: 32 + index * 90 })),
   ];
 }
 
@@ -108,7 +108,7 @@ export function drawCairn(): kit.Markup {
   return [
     kit.drawStroke('M0 -30V-66', '#5a3a30', 1.6),
     [4, 3, 2, 1].map((count, row) =>
-      kit.repeat(count, (index) =>
+      kit.createSequence(count, (index) =>
         kit.drawAt(
           (index - (count - 1) / 2) * 12,
           -row * 8.5,
@@ -118,7 +118,7 @@ export function drawCairn(): kit.Markup {
     ),
     [-1, 1].map((side) => [
       kit.drawStroke(`M0 -64L${side * 54} 0`, '#5a3a30', 0.6),
-      kit.repeat(8, (index) =>
+      kit.createSequence(8, (index) =>
         kit.drawAt(
           side * (index + 0.8) * 5.9,
           -64 + (index + 0.8) * 7,
@@ -173,10 +173,10 @@ export function paintCranes(canvas: kit.Canvas, x: number, y: number, color: str
     kit.drawStroke('M-9 1L0 0L9 -1', color, 0.9),
     kit.drawPath('M-3 1Q-3 -5 -7 -9Q2 -7 3 0Q0 5 -5 6Z', color),
   ];
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'air',
-    kit.repeat(5, (index) => {
+    kit.createSequence(5, (index) => {
       const rank = Math.ceil(index / 2);
       return kit.drawAt(x - rank * 19, y + rank * (index % 2 ? 11 : -9), crane, {
         scale: 0.85,

@@ -18,7 +18,7 @@ function placeInhabitants(canvas: kit.Canvas): void {
   );
   kit.placeFence(canvas, kit.parsePoints('-6,2628 90,2622 160,2620'), '#7a4a30');
   kit.placeFence(canvas, kit.parsePoints('234,2606 300,2594 396,2604'), '#7a4a30');
-  kit.place(canvas, 190, 2617, inhabitants.drawGate());
+  kit.placeSprite(canvas, 190, 2617, inhabitants.drawGate());
   kit.placeLandmarkAt(canvas, 240, 562, { width: 60, height: 66, markup: inhabitants.drawCairn() });
   for (const [x, y, scale] of [
     [140, 2668, 1.1],
@@ -65,7 +65,7 @@ function placeInhabitants(canvas: kit.Canvas): void {
 }
 
 function scatterVegetation(canvas: kit.Canvas): void {
-  kit.scatter(canvas, LARCH, {
+  kit.scatterSpecies(canvas, LARCH, {
     colors: LARCH_COLORS,
     range: [1360, 1660],
     spacing: 22,
@@ -73,7 +73,7 @@ function scatterVegetation(canvas: kit.Canvas): void {
     edgeBias: 0.9,
     scale: 1.1,
   });
-  kit.scatter(canvas, LARCH, {
+  kit.scatterSpecies(canvas, LARCH, {
     colors: [...LARCH_COLORS, '#5a6a44'],
     range: [1820, 2380],
     spacing: 27,
@@ -81,33 +81,33 @@ function scatterVegetation(canvas: kit.Canvas): void {
     edgeBias: 0.9,
     scale: 1.1,
   });
-  kit.scatter(canvas, LARCH, {
+  kit.scatterSpecies(canvas, LARCH, {
     colors: LARCH_COLORS,
     range: [440, 500],
     spacing: 22,
     coverage: 0.4,
     edgeBias: 0.9,
   });
-  kit.scatter(canvas, kit.BUSH, {
+  kit.scatterSpecies(canvas, kit.BUSH, {
     colors: ['#c23c30', '#a8323c', '#d9542a'],
     range: [900, 1220],
     spacing: 26,
     coverage: 0.45,
     clusterSize: 90,
   });
-  kit.scatter(canvas, kit.BOULDER, {
+  kit.scatterSpecies(canvas, kit.BOULDER, {
     colors: ['#a89ea4'],
     range: [1660, 1880],
     spacing: 34,
     clusterSize: 90,
   });
-  kit.scatter(canvas, FEATHER_GRASS, {
+  kit.scatterSpecies(canvas, FEATHER_GRASS, {
     colors: ['#fff2c0', '#b86c2c'],
     range: [720, 2680],
     spacing: 34,
     clusterSize: 80,
   });
-  kit.scatter(canvas, FEATHER_GRASS, {
+  kit.scatterSpecies(canvas, FEATHER_GRASS, {
     colors: ['#fff2c0', '#ffd878'],
     range: [2700, 2775],
     spacing: 24,
@@ -136,8 +136,8 @@ const scene: kit.Scene = {
   },
   paintCover: (canvas) => {
     paintEveningSky(canvas, 318, 132);
-    kit.paint(canvas, 'ground', kit.drawAt(190, 128, drawEldest(false), { scale: 0.84 }));
-    kit.paint(canvas, 'ground', [
+    kit.paintLayer(canvas, 'ground', kit.drawAt(190, 128, drawEldest(false), { scale: 0.84 }));
+    kit.paintLayer(canvas, 'ground', [
       kit.drawSoftEllipse(195, 232, 220, 30, '#f6c4a0', 0.8),
       drawLarches(
         '132,230 142,232 152,229 162,233 172,234 216,235 226,232 236,234 247,230 258,232 268,230',
@@ -148,18 +148,18 @@ const scene: kit.Scene = {
       [20, 90, 20],
       [390, 70, 26],
     ]);
-    kit.paint(canvas, 'ground', [
+    kit.paintLayer(canvas, 'ground', [
       kit.drawAt(104, 268, drawBeardWood(), { scale: 0.46 }),
       kit.drawAt(300, 266, drawKnee(), { scale: 0.46 }),
     ]);
     paintSlope(canvas, 266, '#e8b040', [[170, 60, 8]]);
     kit.paintRoad(canvas, { ...ROAD, widths: [1, 17] });
-    kit.place(canvas, 276, 293, inhabitants.drawTumble(), {
+    kit.placeSprite(canvas, 276, 293, inhabitants.drawTumble(), {
       scale: 0.56,
       shadowWidth: 50,
       size: { width: 70, height: 50 },
     });
-    kit.scatter(canvas, FEATHER_GRASS, {
+    kit.scatterSpecies(canvas, FEATHER_GRASS, {
       colors: ['#fff2c0', '#b86c2c'],
       range: [294, 330],
       spacing: 22,

@@ -25,21 +25,21 @@ export function paintSlope(
     { y, depth: 200, color, getCrestY: (x) => y - getRise(x) },
     kit.mixColors(color, '#6c2c48', 0.62),
   );
-  const tufts = kit.repeat(60, () => {
+  const tufts = kit.createSequence(60, () => {
     const x = canvas.random.between(0, 390);
     return kit.drawAt(
       x,
       y - getRise(x) + 1.5,
-      kit.GRASS.draw(canvas.random, kit.lighten(color, 0.2)),
+      kit.GRASS.draw(canvas.random, kit.lightenColor(color, 0.2)),
       { scale: kit.getScale(canvas, y) },
     );
   });
-  kit.paint(canvas, 'ground', tufts);
-  kit.paint(
+  kit.paintLayer(canvas, 'ground', tufts);
+  kit.paintLayer(
     canvas,
     'ground',
-    kit.repeat(8, (index) => {
-      const line = kit.repeat(50, (_, ratio): kit.Pair => [
+    kit.createSequence(8, (index) => {
+      const line = kit.createSequence(50, (_, ratio): kit.Pair => [
         ratio * 410 - 10,
         y + 10 + index * 14 - getRise(ratio * 410 - 10) * (1 - index * 0.09),
       ]);
@@ -51,7 +51,7 @@ export function paintSlope(
 
 /** Paints a giant with its shadow, and keeps later scattering from covering it. */
 function paintGiant(canvas: kit.Canvas, x: number, y: number, markup: kit.Markup, scale = 1): void {
-  kit.paint(canvas, 'ground', [
+  kit.paintLayer(canvas, 'ground', [
     kit.drawSoftEllipse(x - 40, y - 6, 170, 44, canvas.shadowColor, 0.45),
     kit.drawAt(x, y, markup, { scale }),
   ]);
@@ -94,20 +94,24 @@ export function paintEveningSky(canvas: kit.Canvas, sunX: number, sunY: number):
 
 export function paintHighland(canvas: kit.Canvas): void {
   paintEveningSky(canvas, 352, 232);
-  kit.paint(canvas, 'ground', kit.drawAt(196, 262, drawEldest(true), { scale: 1.18 }));
-  kit.paint(canvas, 'ground', kit.drawAt(284, 394, drawNestHand(), { scale: 0.6, rotation: 4 }));
+  kit.paintLayer(canvas, 'ground', kit.drawAt(196, 262, drawEldest(true), { scale: 1.18 }));
+  kit.paintLayer(
+    canvas,
+    'ground',
+    kit.drawAt(284, 394, drawNestHand(), { scale: 0.6, rotation: 4 }),
+  );
   paintSlope(canvas, 432, '#d4b08c', [[110, 90, 36]]);
-  kit.paint(canvas, 'ground', kit.drawAt(232, 566, drawShoulder()));
+  kit.paintLayer(canvas, 'ground', kit.drawAt(232, 566, drawShoulder()));
   kit.markSurface(canvas, 'blocked', kit.getCorners({ x: -20, y: 530, width: 410, height: 200 }));
   paintSlope(canvas, 704, '#e0b060', [[40, 110, 34]]);
   paintSlope(canvas, 744, '#e8c064');
-  kit.paint(canvas, 'ground', kit.drawAt(146, 796, giants.drawEmptyBed()));
+  kit.paintLayer(canvas, 'ground', kit.drawAt(146, 796, giants.drawEmptyBed()));
   kit.markClearing(canvas, 136, 806, 110, 58);
   paintSlope(canvas, 884, '#e8a848', [[330, 120, 16]]);
 }
 
 function paintElbowLake(canvas: kit.Canvas): void {
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'ground',
     kit.drawAt(92, 1196, giants.drawBraidedHead(), { scale: 0.6, rotation: 22 }),

@@ -11,7 +11,7 @@ export function drawStone(pathData: string, details: kit.Markup = ''): kit.Marku
   const { x, y, width, height } = kit.getBounds(kit.samplePath(pathData, 10));
   const pickPoint = (): kit.Pair => [x + random.between(0, width), y + random.between(0, height)];
   const relief = Math.min(Math.min(width, height) * 0.13, 13);
-  const facets = kit.repeat((width * height) / 900, (index) =>
+  const facets = kit.createSequence((width * height) / 900, (index) =>
     kit.drawAt(
       ...pickPoint(),
       kit.drawPath('M-12 -3L-2 -8L13 -4L9 5L-7 7Z', index % 2 ? STONE.light : STONE.shade, 0.15),
@@ -21,7 +21,7 @@ export function drawStone(pathData: string, details: kit.Markup = ''): kit.Marku
       },
     ),
   );
-  const weathering = kit.repeat((width * height) / 3600, () => [
+  const weathering = kit.createSequence((width * height) / 3600, () => [
     kit.drawAt(
       ...pickPoint(),
       kit.drawStroke('M0 0l3 5l-2 4l4 6M3 5l5 1', STONE.crease, 0.6, 0.4),
@@ -83,7 +83,7 @@ export function drawCrease(pathData: string, width = 1.4, opacity = 0.7): kit.Ma
 export function traceLimb(axisText: string, startWidth: number, endWidth: number): string {
   const axis = parseCurve(axisText);
   const [right, left] = [0.5, -0.5].map((side) =>
-    kit.offsetLine(axis, (_, ratio) => side * kit.interpolate(startWidth, endWidth, ratio)),
+    kit.offsetLine(axis, (_, ratio) => side * kit.interpolateValue(startWidth, endWidth, ratio)),
   );
   const traceCap = (width: number, [x, y]: kit.Pair): string =>
     `A${width / 2} ${width / 2} 0 0 0 ${x} ${y}`;
@@ -108,7 +108,7 @@ export function drawCap(edgeText: string, depth: number, color = TURF_COLOR): ki
     kit.drawPolygon(kit.movePoints(outline, -0.6, 2.2), STONE.crease, 0.4),
     kit.drawPolygon(
       outline,
-      kit.createGradient([kit.lighten(color, 0.25), color, kit.darken(color, 0.12)]),
+      kit.createGradient([kit.lightenColor(color, 0.25), color, kit.darkenColor(color, 0.12)]),
     ),
   ];
 }
@@ -191,7 +191,7 @@ export function drawHand(grassColor = '#d9a83c'): kit.Markup {
       -33,
       60,
       18,
-      kit.createGradient([kit.darken(grassColor, 0.2), kit.lighten(grassColor, 0.2)]),
+      kit.createGradient([kit.darkenColor(grassColor, 0.2), kit.lightenColor(grassColor, 0.2)]),
     ),
   ];
 }

@@ -14,7 +14,7 @@ export function paintIsland(canvas: kit.Canvas): void {
     true,
   );
   kit.markSurface(canvas, 'field', meadow);
-  kit.paint(canvas, 'ground', [
+  kit.paintLayer(canvas, 'ground', [
     kit.drawPolygon(kit.movePoints(meadow, 0, 3), '#68a488'),
     kit.drawPolygon(meadow, kit.createGradient(['#c8dca8', '#8cc898'])),
     kit.drawMottling(canvas, meadow, '#a0d09c'),

@@ -1,7 +1,7 @@
 import { CHALK, CORAL, DRIFTWOOD, drawCoralBranch, INK, MOON_COLORS, SHELL } from './shoreLife';
 import {
   createGradient,
-  darken,
+  darkenColor,
   drawArch,
   drawAt,
   drawBoat,
@@ -17,10 +17,10 @@ import {
   drawSoftEllipse,
   drawStroke,
   type Landmark,
-  lighten,
+  lightenColor,
   type Markup,
   type Random,
-  repeat,
+  createSequence,
   samplePath,
   toEmissive,
 } from '../../kit';
@@ -38,7 +38,7 @@ function drawStilts(width: number, height: number): Markup {
     ),
     drawStroke(
       `M${-half + 3} ${-height}L${-half} 0M0 ${-height}V-3M${half - 3} ${-height}L${half} 0`,
-      darken(DRIFTWOOD, 0.15),
+      darkenColor(DRIFTWOOD, 0.15),
       1.9,
     ),
     drawRect(-half - 3, -height - 1.5, width + 6, 3, '#c79a78'),
@@ -81,7 +81,7 @@ export function drawMeasuringPost(random: Random): Landmark {
     height: 134,
     markup: [
       drawRect(-4.5, -128, 9, 124, CHALK),
-      repeat(8, (index) => drawRect(-4.5, -128 + index * 16, 9, 8, CORAL)),
+      createSequence(8, (index) => drawRect(-4.5, -128 + index * 16, 9, 8, CORAL)),
       drawRect(-4.5, -128, 3, 124, '#5a4a8c', 0.25),
       drawPath('M-7 -128L0 -139L7 -128Z', INK),
       MOON_COLORS.map((color, index) => {
@@ -90,9 +90,9 @@ export function drawMeasuringPost(random: Random): Landmark {
           drawStroke(`M0 ${y}H${x}`, INK, 1.4),
           drawGlow(x, y, 22, color, 0.7),
           drawCircle(x, y, radius + 1.4, INK),
-          drawCircle(x, y, radius, darken(color, 0.14)),
+          drawCircle(x, y, radius, darkenColor(color, 0.14)),
           drawCircle(x + 1, y - 1, radius - 1.5, color),
-          drawCircle(x + 2, y - 2, 1.6, darken(color, 0.14)),
+          drawCircle(x + 2, y - 2, 1.6, darkenColor(color, 0.14)),
         ];
       }),
       drawRock(random, 34, 14, STONE),
@@ -108,9 +108,9 @@ function drawStall(stiltHeight: number, color: string): Markup {
       drawRect(-15, -24, 30, 24, '#6a4a64'),
       drawGlow(0, -14, 18, '#ffd27e', 0.9),
       drawStroke('M-16 0V-24M16 0V-24', DRIFTWOOD, 1.6),
-      repeat(6, (index) => drawCircle(-12 + index * 4.8, -10, 2.4, MOON_COLORS[index % 5])),
+      createSequence(6, (index) => drawCircle(-12 + index * 4.8, -10, 2.4, MOON_COLORS[index % 5])),
       drawRect(-17, -9, 34, 8, '#dcb088'),
-      repeat(7, (index) =>
+      createSequence(7, (index) =>
         drawPath(
           `M${-14 + index * 4} -36h4L${-15 + index * 6} -23a3 3 0 0 1 -6 0Z`,
           index % 2 === 0 ? color : CHALK,
@@ -139,7 +139,7 @@ export function drawStiltMarket(): Landmark {
 
 export function drawMoonPool(radius: number, color: string): Markup {
   return [
-    drawEllipse(0, 3, radius + 4, radius * 0.6 + 3, darken(STONE, 0.2)),
+    drawEllipse(0, 3, radius + 4, radius * 0.6 + 3, darkenColor(STONE, 0.2)),
     drawEllipse(0, 0, radius + 4, radius * 0.6 + 3, '#f4dcd8'),
     drawEllipse(0, 0, radius, radius * 0.6, '#123c64'),
     drawEllipse(0, 1.5, radius - 1, radius * 0.6 - 1.5, createGradient(['#1a5c88', '#2a9cac'])),
@@ -156,7 +156,7 @@ export function drawMoonPool(radius: number, color: string): Markup {
 export function drawThrowingRock(random: Random): Landmark {
   const outline =
     'M-36 0L-28 -24L-24 -30L-16 -62L-10 -68L-4 -100L34 -102L36 -88L28 -70L27 -46L22 -36L28 0Q-4 9 -36 0Z';
-  const steps = (x: number, y: number, sign: number): string =>
+  const traceSteps = (x: number, y: number, sign: number): string =>
     `M${x} ${y}${`v-4h${sign * 4.6}`.repeat(8)}`;
   return {
     width: 76,
@@ -170,7 +170,11 @@ export function drawThrowingRock(random: Random): Landmark {
         drawStroke('M-20 -88l60 8M-20 -72l60 8M-30 -50l60 8M-40 -28l70 9', '#6a5888', 1, 0.35),
         drawRect(-40, -7, 80, 16, '#2c6878', 0.6),
       ]),
-      drawStroke(steps(-22, 0, 1) + steps(19, -34, -1) + steps(-12, -68, 1), CHALK, 1.7),
+      drawStroke(
+        traceSteps(-22, 0, 1) + traceSteps(19, -34, -1) + traceSteps(-12, -68, 1),
+        CHALK,
+        1.7,
+      ),
       drawEllipse(15, -101, 21, 4, '#8cc894'),
       drawStroke('M10 -102v-11M26 -102v-11M2 -101v-7h4v7', DRIFTWOOD, 1.3),
       drawRect(8, -115, 20, 3, '#b87850'),
@@ -191,23 +195,23 @@ export function drawCoralArch(random: Random, color: string): Markup {
         rotation: (index / (points.length - 1) - 0.5) * 130,
       }),
     ),
-    drawStroke(arch, darken(color, 0.22), 12),
+    drawStroke(arch, darkenColor(color, 0.22), 12),
     drawAt(1, -1.6, drawStroke(arch, color, 8.6)),
     samplePath(arch, 4.5).map(([x, y]) =>
       drawCircle(
         x + random.between(-2, 4),
         y + random.between(-4, 1),
         random.between(0.6, 1.5),
-        lighten(color, 0.45),
+        lightenColor(color, 0.45),
       ),
     ),
     [-35, 35].map((x) =>
       drawPath(
         `M${x - 11} 5a11 10 0 0 1 22 0q-11 4 -22 0Z`,
-        createGradient([lighten(color, 0.3), darken(color, 0.2)]),
+        createGradient([lightenColor(color, 0.3), darkenColor(color, 0.2)]),
       ),
     ),
-    repeat(6, () =>
+    createSequence(6, () =>
       drawAt(
         random.between(-50, 50),
         random.between(-86, -56),

@@ -10,7 +10,7 @@ import {
   drawSoftEllipse,
   drawStroke,
   type Landmark,
-  repeat,
+  createSequence,
 } from '../../kit';
 import {
   formatPolar,
@@ -46,7 +46,7 @@ export function drawGreatOyster(): Landmark {
       ]),
       drawPath('M-62 -20Q-50 6 0 6T62 -20Z', createGradient(['#544c8c', '#9484bc'], 'right')),
       drawStroke(
-        repeat(
+        createSequence(
           9,
           (_, ratio) =>
             `M${(ratio - 0.5) * 104} -14L${(ratio - 0.5) * 78} ${4 - Math.abs(ratio - 0.5) ** 2 * 24}`,

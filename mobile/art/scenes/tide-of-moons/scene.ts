@@ -20,7 +20,7 @@ function paintSeaLife(canvas: kit.Canvas): void {
   kit
     .parsePoints('328,1010 40,1122 336,1350 108,1792 52,596')
     .forEach((point, index) => paintReflection(canvas, point, 24 - index * 2, index));
-  kit.paint(canvas, 'ground', [
+  kit.paintLayer(canvas, 'ground', [
     kit.drawAt(326, 1074, life.drawRay('#0c4878'), { rotation: -30, scale: 1.3 }),
     kit.drawAt(356, 1168, life.drawRay('#0c4878'), { rotation: -44, scale: 0.8 }),
     kit.drawAt(52, 1060, life.drawTurtle(), { rotation: 40, scale: 1.2 }),
@@ -35,7 +35,7 @@ function paintSeaLife(canvas: kit.Canvas): void {
 function placeLandmarks(canvas: kit.Canvas): void {
   const { random } = canvas;
   kit.placeLandmarkAt(canvas, 340, 1822, landmarks.drawTideOffice(), { scale: 1.1 });
-  kit.place(canvas, 240, 1852, life.drawHermitCrab(), {
+  kit.placeSprite(canvas, 240, 1852, life.drawHermitCrab(), {
     scale: 1.3,
     shadowWidth: 20,
     size: { width: 34, height: 22 },
@@ -49,7 +49,7 @@ function placeLandmarks(canvas: kit.Canvas): void {
     [74, 1318, 17],
     [174, 1314, 20],
   ].forEach(([x, y, radius], index) =>
-    kit.place(canvas, x, y, landmarks.drawMoonPool(radius, life.MOON_COLORS[index]), {
+    kit.placeSprite(canvas, x, y, landmarks.drawMoonPool(radius, life.MOON_COLORS[index]), {
       hazeFactor: 0,
     }),
   );
@@ -76,7 +76,7 @@ function placeLandmarks(canvas: kit.Canvas): void {
     [154, 908, 1.08],
     [272, 924, 0.8],
   ].forEach(([x, y, scale], index) =>
-    kit.place(canvas, x, y, landmarks.drawCoralArch(random, CORAL_COLORS[(index + 2) % 3]), {
+    kit.placeSprite(canvas, x, y, landmarks.drawCoralArch(random, CORAL_COLORS[(index + 2) % 3]), {
       scale,
       hazeFactor: 0.1,
       size: { width: 90, height: 70 },
@@ -97,17 +97,17 @@ function placeLandmarks(canvas: kit.Canvas): void {
     ['#ffffff', '#ffb0b0'],
     1.3,
   );
-  kit.place(canvas, 90, 1880, kit.drawBoat('#1f7c9c'), {
+  kit.placeSprite(canvas, 90, 1880, kit.drawBoat('#1f7c9c'), {
     scale: 1.9,
     rotation: -9,
     shadowWidth: 26,
     size: { width: 30, height: 10 },
   });
-  kit.place(canvas, 346, 596, kit.drawBoat(life.CORAL, life.CHALK), { scale: 0.9 });
+  kit.placeSprite(canvas, 346, 596, kit.drawBoat(life.CORAL, life.CHALK), { scale: 0.9 });
 }
 
 function scatterShoreLife(canvas: kit.Canvas): void {
-  kit.scatter(canvas, kit.UMBRELLA_PINE, {
+  kit.scatterSpecies(canvas, kit.UMBRELLA_PINE, {
     colors: ['#3f9484', '#58a484'],
     range: [350, 450],
     spacing: 46,
@@ -116,20 +116,20 @@ function scatterShoreLife(canvas: kit.Canvas): void {
     surfaces: ['field'],
     scale: 1.3,
   });
-  kit.scatter(canvas, kit.FLOWERS, {
+  kit.scatterSpecies(canvas, kit.FLOWERS, {
     colors: ['#f08cb4', life.CHALK],
     range: [350, 470],
     spacing: 18,
     surfaces: ['field'],
   });
-  kit.scatter(canvas, kit.GRASS, {
+  kit.scatterSpecies(canvas, kit.GRASS, {
     colors: GRASS_COLORS,
     range: [380, 500],
     spacing: 18,
     scale: 1.5,
     surfaces: ['field', 'land'],
   });
-  kit.scatter(canvas, life.CORAL_CLUMP, {
+  kit.scatterSpecies(canvas, life.CORAL_CLUMP, {
     colors: CORAL_COLORS,
     range: [846, 966],
     spacing: 42,
@@ -137,7 +137,7 @@ function scatterShoreLife(canvas: kit.Canvas): void {
     edgeBias: 0.8,
     scale: 1.2,
   });
-  kit.scatter(canvas, life.CORAL_CLUMP, {
+  kit.scatterSpecies(canvas, life.CORAL_CLUMP, {
     colors: CORAL_COLORS,
     range: [1880, 1940],
     spacing: 50,
@@ -145,26 +145,26 @@ function scatterShoreLife(canvas: kit.Canvas): void {
     edgeBias: 1,
     scale: 1.5,
   });
-  kit.scatter(canvas, kit.BOULDER, {
+  kit.scatterSpecies(canvas, kit.BOULDER, {
     colors: ['#a68ca8'],
     range: [1200, 1900],
     spacing: 60,
     coverage: 0.35,
     edgeBias: 0.7,
   });
-  kit.scatter(canvas, life.STARFISH, {
+  kit.scatterSpecies(canvas, life.STARFISH, {
     colors: [life.CORAL, '#f4983c'],
     range: [620, 1920],
     spacing: 54,
     coverage: 0.6,
   });
-  kit.scatter(canvas, life.SHELL, {
+  kit.scatterSpecies(canvas, life.SHELL, {
     colors: ['#ffffff', '#f8a8b0'],
     range: [620, 1920],
     spacing: 48,
     coverage: 0.55,
   });
-  kit.scatter(canvas, kit.GRASS, {
+  kit.scatterSpecies(canvas, kit.GRASS, {
     colors: GRASS_COLORS,
     range: [620, 1920],
     spacing: 26,
@@ -220,7 +220,7 @@ const scene: kit.Scene = {
     kit.paintGlitter(canvas, 84, 180, 60, '#ffd0c4', 34);
     paintSandbar(canvas, '-40,270 40,254 110,280 90,320 60,360 -40,360');
     paintSandbar(canvas, '290,290 340,258 440,250 440,360 290,360');
-    kit.paint(canvas, 'ground', kit.drawSoftEllipse(195, 226, 130, 36, '#1470a4', 0.8));
+    kit.paintLayer(canvas, 'ground', kit.drawSoftEllipse(195, 226, 130, 36, '#1470a4', 0.8));
     paintCauseway(canvas, 0);
     kit.placeLandmarkAt(canvas, 195, 226, drawGreatOyster(), {
       scale: 1.2,

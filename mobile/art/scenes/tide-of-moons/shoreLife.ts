@@ -1,6 +1,6 @@
 import {
   createGradient,
-  darken,
+  darkenColor,
   drawAt,
   drawCircle,
   drawEllipse,
@@ -8,10 +8,10 @@ import {
   drawPath,
   drawRect,
   drawStroke,
-  lighten,
+  lightenColor,
   type Markup,
   type Random,
-  repeat,
+  createSequence,
   type Species,
 } from '../../kit';
 import { spreadAngles, traceRays } from '../../kit/outlines';
@@ -33,7 +33,7 @@ export function drawCoralBranch(random: Random, length: number, color: string, d
             drawCoralBranch(
               random,
               length * random.between(0.65, 0.9),
-              lighten(color, 0.1),
+              lightenColor(color, 0.1),
               depth - 1,
             ),
             { rotation: sign * random.between(18, 40) },
@@ -53,7 +53,7 @@ export const CORAL_CLUMP: Species = {
       drawCoralBranch(random, 7, color),
       drawPath(
         'M-13 1a6 6.5 0 0 1 12 0Z',
-        createGradient([lighten(color, 0.4), darken(color, 0.1)]),
+        createGradient([lightenColor(color, 0.4), darkenColor(color, 0.1)]),
       ),
       [
         [6, 9],
@@ -61,7 +61,7 @@ export const CORAL_CLUMP: Species = {
         [3, 4],
       ].map(([x, height]) => [
         drawStroke(`M${x - 1} 0l1 ${-height}`, spongeColor, 3.2),
-        drawEllipse(x, -height - 0.4, 1, 0.6, darken(spongeColor, 0.5)),
+        drawEllipse(x, -height - 0.4, 1, 0.6, darkenColor(spongeColor, 0.5)),
       ]),
     ];
   },
@@ -77,7 +77,7 @@ export const SHELL: Species = {
       0,
       [
         drawPath('M-1.6 1L-1 0L-4.6 -3.4a4.8 4.4 0 0 1 9.2 0L1 0l.6 1Z', color),
-        drawStroke(traceRays(1, 5.4, spreadAngles(4, -36, 36)), darken(color, 0.3), 0.4),
+        drawStroke(traceRays(1, 5.4, spreadAngles(4, -36, 36)), darkenColor(color, 0.3), 0.4),
       ],
       { rotation: random.between(-40, 40) },
     ),
@@ -93,7 +93,7 @@ export const STARFISH: Species = {
       -3,
       [
         drawStroke(traceRays(0, 4, spreadAngles(5)), color, 2),
-        drawCircle(0, 0, 1, lighten(color, 0.5)),
+        drawCircle(0, 0, 1, lightenColor(color, 0.5)),
       ],
       { rotation: random.between(0, 72) },
     ),
@@ -123,7 +123,7 @@ export function drawTurtle(): Markup {
 }
 
 export function drawShoal(random: Random, color: string): Markup {
-  return repeat(16, (_, ratio) =>
+  return createSequence(16, (_, ratio) =>
     drawAt(
       (ratio - 0.5) * 56,
       Math.sin(ratio * 5) * 7 + random.between(-8, 8),

@@ -11,7 +11,7 @@ function drawMoon([x, y, radius, fullness]: number[], color: string): kit.Markup
       ? `M0 -10A10 10 0 0 1 0 10A${10 - fullness * 14} 10 0 0 0 0 -10Z`
       : traceEllipse(0, 0, 10);
   const shade = kit.mixColors(color, '#d0709c', 0.45);
-  const craters = kit.repeat(radius / 3, (index, ratio) => {
+  const craters = kit.createSequence(radius / 3, (index, ratio) => {
     const [craterX, craterY] = [Math.cos(index * 2.4), Math.sin(index * 2.4)].map(
       (unit) => unit * (2.5 + ratio * 7),
     );
@@ -27,7 +27,7 @@ function drawMoon([x, y, radius, fullness]: number[], color: string): kit.Markup
     [
       kit.drawGlow(0, 0, 26, kit.mixColors(color, '#a8d8ff', 0.5), 0.6),
       kit.drawCircle(0, 0, 10, color, 0.14),
-      kit.drawPath(disc, kit.createGradient([shade, color, kit.lighten(color, 0.2)], 'right')),
+      kit.drawPath(disc, kit.createGradient([shade, color, kit.lightenColor(color, 0.2)], 'right')),
       kit.drawClipped(disc, craters),
     ],
     { scale: radius / 10, rotation: fullness < 1 ? 24 : -30 },
@@ -44,7 +44,7 @@ export function paintMoons(canvas: kit.Canvas, moons: number[][]): void {
     [0.94, '#ffdcb8'],
   ]);
   kit.paintStars(canvas, 50);
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'sky',
     moons.map((moon, index) => drawMoon(moon, MOON_COLORS[index])),
@@ -64,9 +64,9 @@ export function paintSea(canvas: kit.Canvas, colors: string[]): void {
   const frame = { x: 0, y: canvas.horizonY, width: 390, height: canvas.height - canvas.horizonY };
   kit.markSurface(canvas, 'water', kit.getCorners(frame));
   const getNoise = kit.createNoise(canvas.random, 70);
-  const wavelets = kit.repeat(frame.height / 15, (_, ratio) => {
+  const wavelets = kit.createSequence(frame.height / 15, (_, ratio) => {
     const y = frame.y + 6 + ratio ** 1.15 * frame.height;
-    const line = kit.repeat(70, (__, across): kit.Pair => [
+    const line = kit.createSequence(70, (__, across): kit.Pair => [
       across * 390,
       y + getNoise(across * 390, y * 2) * 5 * kit.getNearness(canvas, y),
     ]);
@@ -78,7 +78,7 @@ export function paintSea(canvas: kit.Canvas, colors: string[]): void {
       `${canvas.random.between(14, 50)} ${canvas.random.between(30, 90)} 8 22`,
     );
   });
-  kit.paint(canvas, 'ground', [
+  kit.paintLayer(canvas, 'ground', [
     kit.drawRect(0, frame.y, 390, frame.height, kit.createGradient(colors)),
     wavelets,
   ]);
@@ -94,16 +94,16 @@ export function paintSandbar(
   const outline = kit.tracePolygon(shore);
   const { x, y, width, height } = kit.getBounds(shore);
   const getNoise = kit.createNoise(canvas.random, 55);
-  const ripples = kit.repeat(height / 6 + 8, (row) =>
+  const ripples = kit.createSequence(height / 6 + 8, (row) =>
     kit.traceLine(
-      kit.repeat(width / 4, (column): kit.Pair => [
+      kit.createSequence(width / 4, (column): kit.Pair => [
         x + column * 4,
         y + row * 6 - column * 0.5 + getNoise(column * 4, row * 5) * 4,
       ]),
     ),
   );
   kit.markSurface(canvas, 'land', shore);
-  kit.paint(canvas, 'ground', [
+  kit.paintLayer(canvas, 'ground', [
     [64, 40, 20].map((reach) =>
       kit.drawStroke(outline, '#b8fce4', reach * kit.getScale(canvas, y), 0.24),
     ),
@@ -135,7 +135,7 @@ export function paintCauseway(canvas: kit.Canvas, shoreY: number): void {
   );
   const traceDeck = (offsetX: number, offsetY: number): string =>
     kit.traceLine(kit.movePoints(deck, offsetX, offsetY));
-  kit.paint(canvas, 'ground', [
+  kit.paintLayer(canvas, 'ground', [
     kit.drawStroke(traceDeck(-7, 10), '#106488', 26, 0.22),
     kit.drawStroke(traceDeck(-1.5, 8), CHALK, 28, 0.55),
     kit.drawStroke(traceDeck(-2, 7), '#8c809c', 23),
@@ -147,13 +147,13 @@ export function paintCauseway(canvas: kit.Canvas, shoreY: number): void {
     texture: 'paving',
     widths: [11, 17],
   });
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'road',
     [-10, 10].map((offset) =>
       kit.drawStroke(
         kit.traceLine(kit.offsetLine(deck, () => offset)),
-        kit.darken(STONE, 0.25),
+        kit.darkenColor(STONE, 0.25),
         2.6,
         0.5,
         '0.1 7',
@@ -165,7 +165,7 @@ export function paintCauseway(canvas: kit.Canvas, shoreY: number): void {
     .forEach(([x, y], index) => {
       const isClear = canvas.milestones.every(([, milestoneY]) => Math.abs(milestoneY - y) > 30);
       if (index % 19 === 9 && isClear)
-        kit.place(canvas, x, y, drawMoonLamp(MOON_COLORS[index % 5]), { hazeFactor: 0.2 });
+        kit.placeSprite(canvas, x, y, drawMoonLamp(MOON_COLORS[index % 5]), { hazeFactor: 0.2 });
     });
 }
 
@@ -176,7 +176,7 @@ export function paintArches(
   [toX, toY]: kit.Pair,
 ): void {
   const width = toX - fromX;
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'road',
     kit.drawAt(
@@ -209,7 +209,7 @@ export function paintReflection(
   radius: number,
   index: number,
 ): void {
-  const slices = kit.repeat(9, (row) => {
+  const slices = kit.createSequence(9, (row) => {
     const offset = (row - 4) / 4.3;
     return kit.drawEllipse(
       x + canvas.random.between(-3, 3),
@@ -220,7 +220,7 @@ export function paintReflection(
       0.9,
     );
   });
-  kit.paint(canvas, 'ground', [kit.drawGlow(x, y, radius * 2.2, '#58e0e8', 0.5), slices]);
+  kit.paintLayer(canvas, 'ground', [kit.drawGlow(x, y, radius * 2.2, '#58e0e8', 0.5), slices]);
 }
 
 export function paintLagoon(canvas: kit.Canvas, x: number, y: number, radius: number): void {
@@ -235,7 +235,7 @@ export function paintLagoon(canvas: kit.Canvas, x: number, y: number, radius: nu
       height: radius * 1.1,
     }),
   );
-  kit.paint(canvas, 'ground', [
+  kit.paintLayer(canvas, 'ground', [
     kit.drawEllipse(x, y, radius + 2, radius * 0.62 + 2, CHALK),
     rings.map((color, index) =>
       kit.drawEllipse(x, y, radius - index * 7, radius * 0.62 - index * 5, color),

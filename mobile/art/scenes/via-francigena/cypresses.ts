@@ -6,14 +6,14 @@ const CYPRESS_HEIGHT = 40;
 /** Stands a cypress with the long shadow of a low sun. */
 export function placeCypress(canvas: kit.Canvas, [x, y]: kit.Pair, scale: number): void {
   const { random } = canvas;
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'shadows',
     kit.drawAt(x, y, kit.drawPath('M2 -1Q-16 -1 -52 15Q-14 10 2 1Z', canvas.shadowColor, 0.3), {
       scale,
     }),
   );
-  kit.place(canvas, x, y, kit.CYPRESS.draw(random, random.pick(CYPRESS_COLORS)), { scale });
+  kit.placeSprite(canvas, x, y, kit.CYPRESS.draw(random, random.pick(CYPRESS_COLORS)), { scale });
 }
 
 /** Lines the road with cypresses within `ranges` of y, wherever they hide neither it nor a landmark. */
@@ -42,7 +42,7 @@ export function placeAvenues(canvas: kit.Canvas, ranges: kit.Pair[]): void {
 }
 
 export function placeCypressGrove(canvas: kit.Canvas, x: number, y: number): void {
-  kit.repeat(16, (index, ratio) => {
+  kit.createSequence(16, (index, ratio) => {
     const radius = Math.sqrt(ratio) * 24;
     placeCypress(
       canvas,

@@ -29,7 +29,7 @@ export function drawLucca(random: kit.Random): kit.Landmark {
       [-84, -70, -52, -36, 38, 54, 70, 85].map((x) =>
         kit.drawAt(x, -11, kit.ROUND_TREE.draw(random, '#6d8a38'), { scale: 0.85 }),
       ),
-      kit.drawPath(rampart, kit.createGradient([BRICK, kit.darken(BRICK, 0.25)])),
+      kit.drawPath(rampart, kit.createGradient([BRICK, kit.darkenColor(BRICK, 0.25)])),
       kit.drawClipped(rampart, kit.drawAt(0, 6, kit.drawMasonry(190, 20, BRICK))),
       kit.drawPath('M-66 -10L-56 -14L-54 1L-66 6ZM66 -10L92 -14L95 0L66 6Z', OPENING, 0.25),
       kit.drawStroke('M-92 -14L-66 -10L-56 -14H56L66 -10L92 -14', '#a3ac4c', 2.6),
@@ -49,7 +49,7 @@ export function drawAltopascio(random: kit.Random): kit.Landmark {
       drawCypresses(random, '58,-6 -58,-8'),
       kit.drawAt(14, -8, [
         drawWall(24, 78, '#e6cfa6'),
-        kit.drawRect(-18, -78, 6, 78, kit.darken('#e6cfa6', 0.34)),
+        kit.drawRect(-18, -78, 6, 78, kit.darkenColor('#e6cfa6', 0.34)),
         [1, 2, 3].map((count) => [
           kit.drawArcade(0, -16 - count * 16, count * 6.4, count, 9, OPENING),
           kit.drawCornice(-3, -12 - count * 16, 31, SANDSTONE),
@@ -93,7 +93,7 @@ export function drawSanMiniato(random: kit.Random): kit.Landmark {
 }
 
 export function drawChianni(random: kit.Random): kit.Landmark {
-  const recess = kit.darken(SANDSTONE, 0.36);
+  const recess = kit.darkenColor(SANDSTONE, 0.36);
   const church = [
     kit.drawAt(-36, -6, kit.drawTower(14, 46, 'pyramid', getStyle(SANDSTONE))),
     kit.drawGabledHall(48, 22, 22, getStyle(SANDSTONE)),
@@ -147,7 +147,7 @@ export function drawSanGimignano(random: kit.Random): kit.Landmark {
 export function drawMonteriggioni(random: kit.Random): kit.Landmark {
   const stone = '#e2c08c';
   const towers = kit
-    .repeat(14, (index): kit.Pair => [
+    .createSequence(14, (index): kit.Pair => [
       Math.cos(((index + 0.5) * Math.PI) / 7) * 70,
       Math.sin(((index + 0.5) * Math.PI) / 7) * 23 - 24,
     ])
@@ -161,14 +161,17 @@ export function drawMonteriggioni(random: kit.Random): kit.Landmark {
     height: 78,
     markup: [
       kit.drawEllipse(0, -24, 70, 23, '#a9ad52'),
-      kit.drawPath(traceWall(1), kit.darken(stone, 0.24)),
+      kit.drawPath(traceWall(1), kit.darkenColor(stone, 0.24)),
       drawTowers(towers.slice(0, 7)),
       kit.drawAt(8, -30, kit.drawTower(10, 30, 'pyramid', getStyle(TRAVERTINE))),
       drawStreet(random, -24, 80),
       drawStreet(random, -12, 60),
       kit.drawPath(
         traceWall(0),
-        kit.createGradient([kit.darken(stone, 0.3), stone, kit.lighten(stone, 0.14)], 'right'),
+        kit.createGradient(
+          [kit.darkenColor(stone, 0.3), stone, kit.lightenColor(stone, 0.14)],
+          'right',
+        ),
       ),
       kit.drawStroke('M-70 -38a70 23 0 0 0 140 0', TRAVERTINE, 1.2),
       drawTowers(towers.slice(7)),
@@ -196,7 +199,7 @@ export function drawSanQuirico(random: kit.Random): kit.Landmark {
     kit.drawGabledHall(32, 32, 30, getStyle(TRAVERTINE)),
     kit.drawCircle(0, -31, 5.4, SANDSTONE),
     kit.drawCircle(0, -31, 3.8, OPENING),
-    kit.drawArch(0, 0, 17, 22, kit.darken(SANDSTONE, 0.2), SANDSTONE),
+    kit.drawArch(0, 0, 17, 22, kit.darkenColor(SANDSTONE, 0.2), SANDSTONE),
     kit.drawArch(0, 0, 8, 15, OPENING),
     [-8, 8].map((x) => [
       kit.drawStroke(`M${x} -3v-5l-1.4 -1.4l2.8 -1.4L${x} -12v-3`, '#fffaf0', 1.5),
@@ -239,11 +242,11 @@ export function drawRadicofani(random: kit.Random): kit.Landmark {
         [-20, 9, 30],
         [-8, 11, 22],
       ].map(([y, count, height]) =>
-        kit.repeat(count, (_, ratio) =>
+        kit.createSequence(count, (_, ratio) =>
           kit.drawAt(
             (ratio - 0.5) * count * 11,
             y + random.between(-3, 3),
-            kit.drawRock(random, 20, height * 0.7, kit.lighten(basalt, ratio * 0.4)),
+            kit.drawRock(random, 20, height * 0.7, kit.lightenColor(basalt, ratio * 0.4)),
           ),
         ),
       ),

@@ -23,7 +23,7 @@ function paintGoldenSky(canvas: kit.Canvas, sunX: number, sunY: number): void {
     [0.92, '#ffe9b0'],
   ]);
   kit.paintSun(canvas, sunX, sunY, 24, '#fffbe4');
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'sky',
     [
@@ -113,7 +113,7 @@ function scatterVegetation(canvas: kit.Canvas): void {
     ),
     ['#c9b03c', '#a9a83c'],
   );
-  kit.scatter(canvas, kit.UMBRELLA_PINE, {
+  kit.scatterSpecies(canvas, kit.UMBRELLA_PINE, {
     colors: ['#4a6a36', '#5b7838'],
     range: [1850, 2200],
     spacing: 44,
@@ -121,7 +121,7 @@ function scatterVegetation(canvas: kit.Canvas): void {
     edgeBias: 0.3,
     scale: 1.15,
   });
-  kit.scatter(canvas, kit.ROUND_TREE, {
+  kit.scatterSpecies(canvas, kit.ROUND_TREE, {
     colors: ['#5b7038', '#6f8038', '#8a8c38'],
     range: [1350, 2350],
     spacing: 24,
@@ -130,7 +130,7 @@ function scatterVegetation(canvas: kit.Canvas): void {
     edgeBias: 0.4,
   });
   for (const range of kit.parsePoints('885,950 1112,1170 1284,1350')) {
-    kit.scatter(canvas, kit.ROUND_TREE, {
+    kit.scatterSpecies(canvas, kit.ROUND_TREE, {
       colors: ['#4a6336', '#5b7038'],
       range,
       spacing: 26,
@@ -139,14 +139,14 @@ function scatterVegetation(canvas: kit.Canvas): void {
       scale: 1.15,
     });
   }
-  kit.scatter(canvas, kit.BUSH, {
+  kit.scatterSpecies(canvas, kit.BUSH, {
     colors: ['#7d8640', '#99954a'],
     range: [380, 2350],
     spacing: 60,
     coverage: 0.3,
     clusterSize: 70,
   });
-  kit.scatter(canvas, kit.FLOWERS, {
+  kit.scatterSpecies(canvas, kit.FLOWERS, {
     colors: POPPY_COLORS,
     range: [560, 2350],
     spacing: 11,
@@ -176,9 +176,9 @@ function paintCover(canvas: kit.Canvas): void {
   for (const [x, y] of kit.parsePoints(
     '234,222 243,228 128,240 120,248 112,257 268,268 280,278 292,291 306,308 84,318 62,330',
   )) {
-    placeCypress(canvas, [x, y], kit.interpolate(0.5, 2, kit.getRatio(y, 215, 335)));
+    placeCypress(canvas, [x, y], kit.interpolateValue(0.5, 2, kit.getRatio(y, 215, 335)));
   }
-  kit.scatter({ ...canvas, road }, kit.FLOWERS, {
+  kit.scatterSpecies({ ...canvas, road }, kit.FLOWERS, {
     colors: POPPY_COLORS,
     range: [268, 325],
     spacing: 8,
@@ -213,7 +213,11 @@ const scene: kit.Scene = {
     );
     MAP_HILLS.forEach((hill) => kit.paintCropHill(canvas, hill));
     paintRivers(canvas);
-    kit.paint(canvas, 'ground', kit.drawStroke(kit.traceLine(canvas.road), '#c4a24c', 21, 0.75));
+    kit.paintLayer(
+      canvas,
+      'ground',
+      kit.drawStroke(kit.traceLine(canvas.road), '#c4a24c', 21, 0.75),
+    );
     kit.paintRoad(canvas, { colors: ROAD_COLORS, widths: [9, 14] });
     kit.paintBridge(canvas, {
       from: [176, 1943],

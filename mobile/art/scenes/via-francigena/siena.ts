@@ -18,7 +18,7 @@ const SIENA_COLORS = ['#e39a5c', '#d67c4c', '#efb672', '#f5cf8a'];
 function drawStripedBlock(width: number, height: number, depth: number): kit.Markup {
   return [
     kit.drawBlock(width, height, depth, { ...getStyle(MARBLE), hasMasonry: false }),
-    kit.repeat(height / 3.6, (index) =>
+    kit.createSequence(height / 3.6, (index) =>
       kit.drawRect(-width / 2 - depth, -2 - index * 3.6, width + depth, 1.1, '#35474a', 0.7),
     ),
   ];
@@ -52,7 +52,7 @@ function drawMangiaTower(): kit.Markup {
     kit.drawBlock(9.5, 104, 4.5, getStyle(BRICK)),
     kit.drawCircle(0, -34, 3.4, MARBLE),
     kit.drawStroke('M0 -36v2h1.6', OPENING, 0.6),
-    kit.drawPath('M-9.2 -100L-12 -110H7.6L4.8 -100Z', kit.darken(MARBLE, 0.14)),
+    kit.drawPath('M-9.2 -100L-12 -110H7.6L4.8 -100Z', kit.darkenColor(MARBLE, 0.14)),
     kit.drawArcade(-2.2, -101, 15, 5, 8, '#8a5e5c'),
     kit.drawAt(-0.5, -116, [
       kit.drawBlock(8, 16, 3.4, getStyle(MARBLE)),
@@ -94,7 +94,7 @@ export function drawSiena(random: kit.Random): kit.Landmark {
         campo,
         kit.drawStroke(
           kit
-            .repeat(
+            .createSequence(
               10,
               (_, ratio) =>
                 `M0 -18l${Math.cos(0.1 + ratio * 2.94) * 110} ${Math.sin(0.1 + ratio * 2.94) * 36}`,

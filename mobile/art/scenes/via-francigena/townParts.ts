@@ -18,8 +18,8 @@ export function drawPalazzo(width: number, height: number, wall: string): kit.Ma
   const bayCount = Math.round(width / 7.5);
   return [
     kit.drawBlock(width, height, 6, { ...getStyle(wall), hasMasonry: false }),
-    kit.repeat(Math.floor(height / 8), (storey) =>
-      kit.repeat(bayCount, (bay) =>
+    kit.createSequence(Math.floor(height / 8), (storey) =>
+      kit.createSequence(bayCount, (bay) =>
         kit.drawRect(
           -half + ((bay + 0.5) * width) / bayCount - 1.2,
           -height + 3.6 + storey * 7.4,
@@ -30,10 +30,10 @@ export function drawPalazzo(width: number, height: number, wall: string): kit.Ma
       ),
     ),
     kit.drawRect(-half, -height, width, 1.8, OPENING, 0.35),
-    kit.drawPath(`M${-half - 8} ${-height}l8 -5.4h2V${-height}Z`, kit.darken(TILE, 0.3)),
+    kit.drawPath(`M${-half - 8} ${-height}l8 -5.4h2V${-height}Z`, kit.darkenColor(TILE, 0.3)),
     kit.drawPath(
       `M${-half - 1} ${-height}l1.6 -5.4H${half - 5}l7 5.4Z`,
-      kit.createGradient([kit.lighten(TILE, 0.3), TILE]),
+      kit.createGradient([kit.lightenColor(TILE, 0.3), TILE]),
     ),
   ];
 }
@@ -45,7 +45,7 @@ export function drawStreet(
   span: number,
   colors = PLASTER_COLORS,
 ): kit.Markup {
-  return kit.repeat(span / 19, (_, ratio) =>
+  return kit.createSequence(span / 19, (_, ratio) =>
     kit.drawAt(
       (0.5 - ratio) * (span - 20) + 3,
       y - (ratio - 0.5) ** 2 * 22 + random.between(-2, 2),
@@ -59,7 +59,7 @@ export function drawHouseTower(width: number, height: number, wall: string): kit
   return [
     kit.drawBlock(width, height, width * 0.45, getStyle(wall)),
     kit.drawCornice(-width * 0.22, -height + 1, width * 1.45 + 1.6, wall),
-    kit.repeat(height / 22, (index) =>
+    kit.createSequence(height / 22, (index) =>
       kit.drawArch(
         0,
         -height + 11 + index * 19,
@@ -80,7 +80,7 @@ export function drawWall(width: number, height: number, wall: string): kit.Marku
 
 /** Shrubs and olives that hide the foot of a town. */
 export function drawThicket(random: kit.Random, y: number, span: number): kit.Markup {
-  return kit.repeat(span / 11, (_, ratio) =>
+  return kit.createSequence(span / 11, (_, ratio) =>
     Math.abs(ratio - 0.5) < 0.13
       ? ''
       : kit.drawFoliage(
@@ -96,13 +96,11 @@ export function drawThicket(random: kit.Random, y: number, span: number): kit.Ma
 
 /** Cypresses at `points`, written as for `parsePoints`. */
 export function drawCypresses(random: kit.Random, points: string, scale = 0.85): kit.Markup {
-  return kit
-    .parsePoints(points)
-    .map(([x, y]) =>
-      kit.drawAt(x, y, kit.CYPRESS.draw(random, random.pick(CYPRESS_COLORS)), {
-        scale: scale * random.between(0.85, 1.1),
-      }),
-    );
+  return kit.parsePoints(points).map(([x, y]) =>
+    kit.drawAt(x, y, kit.CYPRESS.draw(random, random.pick(CYPRESS_COLORS)), {
+      scale: scale * random.between(0.85, 1.1),
+    }),
+  );
 }
 
 export function drawFarmhouse(random: kit.Random): kit.Landmark {

@@ -23,8 +23,8 @@ export function drawMilngavie(): kit.Landmark {
         [38, '#33706a'],
       ].map(([x, color]) => kit.drawPath(`M${x} -21h20l2 4h-24Z`, String(color))),
       kit.drawAt(-44, 3, [
-        kit.drawPath('M-6 -4L-4 -42L0 -48L4 -42L6 -4Z', kit.darken(GRANITE, 0.25)),
-        kit.drawPath('M-2 -4L-1 -42L0 -48L4 -42L6 -4Z', kit.lighten(GRANITE, 0.3)),
+        kit.drawPath('M-6 -4L-4 -42L0 -48L4 -42L6 -4Z', kit.darkenColor(GRANITE, 0.25)),
+        kit.drawPath('M-2 -4L-1 -42L0 -48L4 -42L6 -4Z', kit.lightenColor(GRANITE, 0.3)),
         kit.drawAt(1, 0, kit.drawBlock(14, 5, 3, DARK_STONE)),
       ]),
     ],
@@ -53,23 +53,23 @@ export function drawRowardennan(): kit.Landmark {
     width: 124,
     height: 56,
     markup: [
-      kit.repeat(7, (index) => kit.drawStroke(`M${-58 + index * 12} -8v11`, '#3f3234', 2)),
+      kit.createSequence(7, (index) => kit.drawStroke(`M${-58 + index * 12} -8v11`, '#3f3234', 2)),
       kit.drawPath('M-58 -14H24V-6H-62Z', TIMBER),
       kit.drawStroke(
-        kit.repeat(16, (index) => `M${-55 + index * 5} -14l-3 8`).join(''),
-        kit.darken(TIMBER, 0.35),
+        kit.createSequence(16, (index) => `M${-55 + index * 5} -14l-3 8`).join(''),
+        kit.darkenColor(TIMBER, 0.35),
         0.6,
       ),
       kit.drawStroke(
-        `M-58 -20H22${kit.repeat(7, (index) => `M${-58 + index * 13.3} -20v6`).join('')}`,
+        `M-58 -20H22${kit.createSequence(7, (index) => `M${-58 + index * 13.3} -20v6`).join('')}`,
         '#f4ecdc',
         0.9,
       ),
       kit.drawAt(-60, -12, kit.drawLampPost()),
       kit.drawAt(-30, 13, kit.drawBoat('#b8443c')),
       kit.drawAt(38, -4, [
-        kit.drawAt(-2.4, 0, kit.drawStroke(ring, kit.darken(GRANITE, 0.4), 5.4)),
-        kit.drawStroke(ring, kit.lighten(GRANITE, 0.4), 4.6),
+        kit.drawAt(-2.4, 0, kit.drawStroke(ring, kit.darkenColor(GRANITE, 0.4), 5.4)),
+        kit.drawStroke(ring, kit.lightenColor(GRANITE, 0.4), 4.6),
         kit.drawAt(0, -3, kit.drawRoof('pyramid', 9, 14, GRANITE)),
         kit.drawCornice(0, 1, 26, GRANITE),
       ]),
@@ -111,7 +111,7 @@ export function drawTyndrum(): kit.Landmark {
       kit.drawStroke('M-26 -18.4H43', '#fff8e8', 1.6, 1, '0 2.6'),
       kit.drawRect(-170, -1, 244, 9, '#6c6068'),
       kit.drawStroke(
-        kit.repeat(41, (index) => `M${-167 + index * 6} 0l-1.4 7`).join(''),
+        kit.createSequence(41, (index) => `M${-167 + index * 6} 0l-1.4 7`).join(''),
         '#43363a',
         1.6,
       ),
@@ -149,7 +149,7 @@ export function drawKingshouse(): kit.Landmark {
         kit.drawArcade(0, -4, 18, 3, 11, WHITEWASH.window),
       ]),
       kit.drawPath('M-92 9V1Q-72 -8 -52 1V9H-61a11 9 0 0 0 -22 0Z', GRANITE),
-      kit.drawStroke('M-92 1Q-72 -8 -52 1', kit.lighten(GRANITE, 0.4), 1.6),
+      kit.drawStroke('M-92 1Q-72 -8 -52 1', kit.lightenColor(GRANITE, 0.4), 1.6),
     ],
   };
 }
@@ -159,7 +159,7 @@ export function drawKinlochleven(): kit.Landmark {
     width: 132,
     height: 84,
     markup: [
-      kit.repeat(6, (index) => {
+      kit.createSequence(6, (index) => {
         const pipe = `M${14 + index * 3} -84l2 26L${2 + index * 6} -22`;
         return [
           kit.drawStroke(pipe, '#262e3c', 3),
@@ -192,9 +192,9 @@ function drawBronzeWalker(): kit.Markup {
   return [
     kit.drawStroke('M-13 -7H13M-13 -11H13M-13 -14H13M-11 0V-14M11 0V-14', '#7c5438', 1.7),
     kit.drawStroke('M-1 -9L0 -17', bronze, 6.4),
-    kit.drawStroke('M-2 -8L-4 -6V0h-2M1 -8L7 -8L-2 -6', kit.lighten(bronze, 0.35), 2.8),
-    kit.drawStroke('M-3 -17L-6 -12L-3 -7M3 -17L5 -12L1 -8', kit.darken(bronze, 0.2), 2),
-    kit.drawCircle(0.4, -22.6, 2.9, kit.lighten(bronze, 0.5)),
+    kit.drawStroke('M-2 -8L-4 -6V0h-2M1 -8L7 -8L-2 -6', kit.lightenColor(bronze, 0.35), 2.8),
+    kit.drawStroke('M-3 -17L-6 -12L-3 -7M3 -17L5 -12L1 -8', kit.darkenColor(bronze, 0.2), 2),
+    kit.drawCircle(0.4, -22.6, 2.9, kit.lightenColor(bronze, 0.5)),
     kit.drawStroke('M-3.6 -24.2h8M-1.4 -25.4h3.6', bronze, 1.5),
   ];
 }
@@ -248,7 +248,7 @@ export function drawSummit(random: kit.Random): kit.Landmark {
           kit.drawRect(-2, -7, 4, 7, '#b8443c'),
         ]),
       ]),
-      kit.drawPath('M-6 0V-10h5v3h5v4h8V0ZM32 2V-6h6v3h7V2Z', kit.darken(rubble.wall, 0.2)),
+      kit.drawPath('M-6 0V-10h5v3h5v4h8V0ZM32 2V-6h6v3h7V2Z', kit.darkenColor(rubble.wall, 0.2)),
       kit.drawAt(-22, 0, [
         kit.drawCylinder(24, 20, 13, rubble.wall),
         kit.drawMasonry(20, 13, rubble.wall),

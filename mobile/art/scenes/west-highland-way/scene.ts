@@ -18,7 +18,7 @@ function paintStormSky(canvas: kit.Canvas, sunX: number, sunY: number): void {
     [0.66, '#b4b4bc'],
     [0.88, '#fbe2b0'],
   ]);
-  kit.paint(canvas, 'sky', [
+  kit.paintLayer(canvas, 'sky', [
     kit.drawGlow(sunX, sunY, 170, SUNLIGHT, 0.9),
     kit.drawGlow(sunX, sunY, 50, '#ffffff', 0.9),
   ]);
@@ -31,7 +31,7 @@ function paintStormSky(canvas: kit.Canvas, sunX: number, sunY: number): void {
   ]) {
     const color = kit.sampleColors(['#34446a', '#5c6c90', '#a4a4b8'], ratio * 1.4);
     kit.paintClouds(canvas, [[x, horizonY * ratio, width]], color, 0.9);
-    kit.paint(
+    kit.paintLayer(
       canvas,
       'sky',
       kit.drawSoftEllipse(x + 20, horizonY * ratio, width * 0.6, 5, SUNLIGHT, ratio * 0.55),
@@ -70,7 +70,7 @@ function placeSettlements(canvas: kit.Canvas): void {
     OAK_COLORS,
   );
   for (const [x, y] of kit.parsePoints('96,2246 130,2050 30,740 36,926')) {
-    kit.place(canvas, x, y, kit.drawBoat('#2c3c54', '#fbf6ec'), { scale: 0.8 });
+    kit.placeSprite(canvas, x, y, kit.drawBoat('#2c3c54', '#fbf6ec'), { scale: 0.8 });
   }
   for (const [x, y] of kit.parsePoints('138,2580 274,2372 186,1738 208,1332'))
     kit.placeLandmarkAt(canvas, x, y, drawWaymark());
@@ -96,7 +96,7 @@ function placeSettlements(canvas: kit.Canvas): void {
 }
 
 function scatterVegetation(canvas: kit.Canvas): void {
-  kit.scatter(canvas, kit.FIR, {
+  kit.scatterSpecies(canvas, kit.FIR, {
     colors: ['#2c5450', '#386058'],
     range: [600, 980],
     spacing: 17,
@@ -104,42 +104,42 @@ function scatterVegetation(canvas: kit.Canvas): void {
     edgeBias: 0.5,
     scale: 0.8,
   });
-  kit.scatter(canvas, SCOTS_PINE, {
+  kit.scatterSpecies(canvas, SCOTS_PINE, {
     colors: ['#2f5c50', '#3c6850'],
     range: [1400, 1880],
     spacing: 36,
     coverage: 0.4,
     edgeBias: 0.3,
   });
-  kit.scatter(canvas, kit.OAK, {
+  kit.scatterSpecies(canvas, kit.OAK, {
     colors: OAK_COLORS,
     range: [1870, 2250],
     spacing: 22,
     coverage: 0.66,
     scale: 0.8,
   });
-  kit.scatter(canvas, kit.OAK, {
+  kit.scatterSpecies(canvas, kit.OAK, {
     colors: OAK_COLORS,
     range: [2500, 2790],
     spacing: 32,
     coverage: 0.45,
     edgeBias: 0.8,
   });
-  kit.scatter(canvas, kit.BIRCH, {
+  kit.scatterSpecies(canvas, kit.BIRCH, {
     colors: ['#d0a840', '#9ca848'],
     range: [2100, 2760],
     spacing: 56,
     coverage: 0.4,
     edgeBias: 0.4,
   });
-  kit.scatter(canvas, kit.HEATHER, {
+  kit.scatterSpecies(canvas, kit.HEATHER, {
     colors: HEATHER_COLORS,
     range: [1130, 1800],
     spacing: 15,
     coverage: 0.36,
     clusterSize: 170,
   });
-  kit.scatter(canvas, kit.HEATHER, {
+  kit.scatterSpecies(canvas, kit.HEATHER, {
     colors: ['#7480d4', '#8c8cdc'],
     range: [2530, 2770],
     spacing: 13,
@@ -147,14 +147,14 @@ function scatterVegetation(canvas: kit.Canvas): void {
     clusterSize: 160,
     scale: 0.8,
   });
-  kit.scatter(canvas, kit.BOULDER, {
+  kit.scatterSpecies(canvas, kit.BOULDER, {
     colors: ['#a8a4ac'],
     range: [600, 2300],
     spacing: 50,
     coverage: 0.32,
     clusterSize: 60,
   });
-  kit.scatter(canvas, kit.GRASS, {
+  kit.scatterSpecies(canvas, kit.GRASS, {
     colors: ['#e0b860', '#c89848'],
     range: [1170, 1700],
     spacing: 20,
@@ -175,7 +175,7 @@ function paintCoverLoch(canvas: kit.Canvas): void {
     colors: ['#c4ccd0', '#6c94b0', '#345478'],
     foamColor: '#fff4dc',
   });
-  const reflection = kit.repeat(17, (index, ratio) => {
+  const reflection = kit.createSequence(17, (index, ratio) => {
     const halfWidth = 130 * (1 - ratio) ** 1.3 + canvas.random.between(0, 14);
     return kit.drawStroke(
       `M${180 - halfWidth} ${204 + index * 4}h${halfWidth * 2}`,
@@ -184,7 +184,7 @@ function paintCoverLoch(canvas: kit.Canvas): void {
       0.55 - ratio * 0.25,
     );
   });
-  kit.paint(canvas, 'ground', kit.drawClipped(kit.tracePolygon(shore), reflection));
+  kit.paintLayer(canvas, 'ground', kit.drawClipped(kit.tracePolygon(shore), reflection));
 }
 
 function paintCover(canvas: kit.Canvas): void {
@@ -213,20 +213,20 @@ function paintCover(canvas: kit.Canvas): void {
   kit.paintRoad(roadCanvas, { colors: ROAD_COLORS, widths: [-6, 20] });
   kit.placeLandmarkAt(canvas, 274, 222, drawCottage(), { scale: 1.1 });
   kit.placeEach(canvas, SCOTS_PINE, kit.parsePoints('318,226 334,232'), ['#2f5c50'], 1.3);
-  kit.place(canvas, 104, 286, drawStag('#40282c'), {
+  kit.placeSprite(canvas, 104, 286, drawStag('#40282c'), {
     scale: 1.15,
     shadowWidth: 24,
     size: { width: 30, height: 30 },
   });
   kit.placeLandmarkAt(canvas, 282, 288, drawWaymark(), { scale: 1.7 });
-  kit.scatter(roadCanvas, kit.BOULDER, {
+  kit.scatterSpecies(roadCanvas, kit.BOULDER, {
     colors: ['#a8a4ac'],
     range: [230, 320],
     spacing: 44,
     coverage: 0.45,
     clusterSize: 50,
   });
-  kit.scatter(roadCanvas, kit.HEATHER, {
+  kit.scatterSpecies(roadCanvas, kit.HEATHER, {
     colors: HEATHER_COLORS,
     range: [244, 330],
     spacing: 12,
@@ -235,7 +235,7 @@ function paintCover(canvas: kit.Canvas): void {
     edgeBias: 0.5,
     scale: 1.2,
   });
-  kit.scatter(roadCanvas, kit.GRASS, {
+  kit.scatterSpecies(roadCanvas, kit.GRASS, {
     colors: ['#d0ac60'],
     range: [230, 325],
     spacing: 15,

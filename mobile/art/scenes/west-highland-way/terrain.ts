@@ -73,16 +73,16 @@ export function paintMoor(canvas: kit.Canvas, y: number, color: string): void {
   const { random } = canvas;
   const getNoise = kit.createNoise(random, 300);
   kit.paintHill(canvas, { y, depth: 260, color, getCrestY: (x) => y + getNoise(x, 0) * 12 });
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'ground',
-    kit.repeat(14, (index) => {
+    kit.createSequence(14, (index) => {
       const [x, top, width] = [
         random.between(-20, 380),
         y + random.between(18, 150),
         random.between(50, 130),
       ];
-      const outline = kit.repeat(12, (corner): kit.Pair => [
+      const outline = kit.createSequence(12, (corner): kit.Pair => [
         x + Math.cos(corner * 0.524) * width * random.between(0.3, 0.6),
         top + Math.sin(corner * 0.524) * random.between(3, 11),
       ]);
@@ -102,7 +102,7 @@ function paintCascade(canvas: kit.Canvas): void {
     [346, 1806, 11, 36],
   ];
   paintLake(canvas, '318,1806 346,1798 376,1804 420,1812 420,1826 350,1820', BURN);
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'ground',
     steps.map(([x, y, width, height]) =>
@@ -134,11 +134,11 @@ function paintLochLomond(canvas: kit.Canvas): void {
     [52, 2206, 22],
     [40, 2080, 15],
   ]) {
-    kit.paint(canvas, 'ground', [
+    kit.paintLayer(canvas, 'ground', [
       kit.drawSoftEllipse(x, y + 8, radius * 1.4, 13, '#142c3c', 0.7),
       kit.drawEllipse(x, y + 1, radius + 3, radius * 0.24, '#c4d4d0', 0.6),
       kit.drawEllipse(x, y, radius, radius * 0.22, '#7c8468'),
-      kit.repeat(radius / 3.4, (index, ratio) =>
+      kit.createSequence(radius / 3.4, (index, ratio) =>
         kit.drawFoliage(
           canvas.random,
           x + (ratio - 0.5) * radius * 1.5,
@@ -195,7 +195,7 @@ export function paintTerrain(canvas: kit.Canvas): void {
   );
   kit.paintFell(canvas, '-80,520 -10,410 36,376 80,410 150,520', BLUE_FELL);
   kit.paintFell(canvas, '280,520 340,410 378,384 420,420 470,520', BLUE_FELL);
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'ground',
     kit.drawRect(
@@ -218,7 +218,7 @@ export function paintTerrain(canvas: kit.Canvas): void {
   const snowfield = kit.parsePoints(
     '148,368 166,349 185,336 214,332 240,330 272,333 298,338 309,360 299,354 301,380 286,357 274,362 268,356 262,384 251,360 236,364 226,358 216,376 194,358 181,364 163,390 170,358',
   );
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'ground',
     kit.drawPolygon(snowfield, kit.createGradient(['#fff8ec', '#d4d8ec'])),

@@ -19,7 +19,7 @@ export function drawInn(width: number, height: number, style: kit.BuildingStyle)
     [-width / 2 - 6, width / 2 - 7].map((x) =>
       kit.drawAt(x, -height - 8, kit.drawBlock(3.4, 8, 1.6, { ...style, hasMasonry: false })),
     ),
-    kit.repeat(width / 16, (_, ratio) =>
+    kit.createSequence(width / 16, (_, ratio) =>
       kit.drawAt((ratio - 0.5) * (width - 20) - 2, -height, [
         kit.drawPath('M-3.4 0V-4.4L0 -7.6L3.4 -4.4V0Z', style.wall),
         kit.drawRect(-1.4, -4.4, 2.8, 3.6, style.window),
@@ -73,7 +73,7 @@ export function drawDistillery(): kit.Landmark {
 
 export function drawViaduct(): kit.Landmark {
   const piers = kit
-    .repeat(7, (index) => `h-4v-14a7.5 7.5 0 0 0 -15 0v14${index === 6 ? 'h-4' : ''}`)
+    .createSequence(7, (index) => `h-4v-14a7.5 7.5 0 0 0 -15 0v14${index === 6 ? 'h-4' : ''}`)
     .join('');
   return {
     width: 138,
@@ -93,7 +93,9 @@ export function drawViaduct(): kit.Landmark {
       [-8, 16, 40].map((x) => [
         kit.drawRect(x, -35, 22.5, 7.4, '#9c2f38'),
         kit.drawRect(x, -36.2, 22.5, 1.6, '#d8d2d4'),
-        kit.repeat(5, (index) => kit.drawRect(x + 2 + index * 4, -33.6, 2.4, 2.4, LIT_WINDOW)),
+        kit.createSequence(5, (index) =>
+          kit.drawRect(x + 2 + index * 4, -33.6, 2.4, 2.4, LIT_WINDOW),
+        ),
       ]),
       kit.drawPath('M-32 -28v-6h2v-4h2.4v4H-17v-3h7v9Z', '#242c38'),
       kit.drawAt(-29, -39, kit.drawSmoke(34, '#ffffff', 0.85), { rotation: 70 }),
@@ -109,7 +111,7 @@ export function drawFootbridge(span: number): kit.Markup {
     kit.drawStroke(traceDeck(-6), '#c89c68', 1.1),
     kit.drawStroke(
       kit
-        .repeat(8, (_, ratio) => `M${(ratio - 0.5) * span} ${-18 * ratio * (1 - ratio)}v-6`)
+        .createSequence(8, (_, ratio) => `M${(ratio - 0.5) * span} ${-18 * ratio * (1 - ratio)}v-6`)
         .join(''),
       '#c89c68',
       1,

@@ -12,7 +12,7 @@ import {
 } from './parts';
 import {
   createGradient,
-  darken,
+  darkenColor,
   drawArch,
   drawAt,
   drawCircle,
@@ -27,7 +27,7 @@ import {
   drawStroke,
   type Landmark,
   type Markup,
-  repeat,
+  createSequence,
   toEmissive,
 } from '../../kit';
 import { spreadAngles, traceEllipse, traceRays } from '../../kit/outlines';
@@ -111,14 +111,14 @@ export function drawThreeChimneys(): Landmark {
         drawAt(-34 + index * 38, 0, [
           drawChimney(7, -38 - (index % 2) * 9),
           drawCabin(36, 26 + (index % 2) * 9, index === 0 ? 14 : 2, color),
-          drawArch(-7, 0, 8, 15, darken(color, 0.6), '#fff3dc'),
+          drawArch(-7, 0, 8, 15, darkenColor(color, 0.6), '#fff3dc'),
           drawWindow(8, -11, 7),
           drawWindow(0, -27 - (index % 2) * 6, 5),
         ]),
       ),
       drawStroke('M-62 22V2M-8 24V4', TIMBER, 1.4),
       drawStroke('M-62 3Q-35 11 -8 5', TIMBER, 0.6),
-      repeat(5, (index) =>
+      createSequence(5, (index) =>
         drawStroke(traceEllipse(-53 + index * 9, 11.5, 1.7, 4.4), POSTAL_RED, 1.8),
       ),
     ],
@@ -132,9 +132,10 @@ export function drawForge(): Landmark {
     markup: [
       drawPath('M38 -44L52 -88h14L58 -44Z', '#a4734c'),
       drawStroke(
-        repeat(8, (index) => `M${40 + index * 1.6} ${-49 - index * 5}h${18 - index * 0.6}`).join(
-          '',
-        ),
+        createSequence(
+          8,
+          (index) => `M${40 + index * 1.6} ${-49 - index * 5}h${18 - index * 0.6}`,
+        ).join(''),
         TIMBER,
         0.7,
       ),
@@ -174,7 +175,7 @@ export function drawFishingHut(color: string): Markup {
       drawChimney(4, -19),
       drawCabin(22, 17, 8, color),
       drawWindow(4.5, -10, 5),
-      drawRect(-8, -13, 6, 13, darken(color, 0.6)),
+      drawRect(-8, -13, 6, 13, darkenColor(color, 0.6)),
     ]),
     drawStroke('M-20 0H13q5 0 4 -5', TIMBER, 1.5),
     drawEllipse(24, 8, 6, 2.6, SNOW),
@@ -206,7 +207,7 @@ export function drawSchool(): Landmark {
 }
 
 export function drawNumberOne(): Landmark {
-  const bulbs = repeat(11, (_, ratio) => {
+  const bulbs = createSequence(11, (_, ratio) => {
     const [x, y] = [(ratio - 0.5) * 68, -62 + Math.abs(ratio - 0.5) * 62];
     return [drawGlow(x, y, 6, '#ffd27a', 0.8), drawCircle(x, y, 1.2, toEmissive('#fffbe0'))];
   });

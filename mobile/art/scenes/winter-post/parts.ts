@@ -1,6 +1,6 @@
 import {
   createGradient,
-  darken,
+  darkenColor,
   drawAt,
   drawCircle,
   drawClipped,
@@ -11,9 +11,9 @@ import {
   drawSmoke,
   drawSoftEllipse,
   drawStroke,
-  lighten,
+  lightenColor,
   type Markup,
-  repeat,
+  createSequence,
   type Species,
   toEmissive,
 } from '../../kit';
@@ -50,18 +50,21 @@ export function drawCabin(width: number, height: number, depth: number, color: s
   const ridgeY = -height - width * 0.46;
   const front = `M${-half} 0V${-height}L0 ${ridgeY}L${half} ${-height}V0Z`;
   const side = `M${-half} 0l${-depth} -3V${-height}H${-half}Z`;
-  const logs = repeat(-ridgeY / 3.6, (index) => `M${-half - depth} ${-index * 3.6}H${half}`);
+  const logs = createSequence(
+    -ridgeY / 3.6,
+    (index) => `M${-half - depth} ${-index * 3.6}H${half}`,
+  );
   const gable = `M${-half - 3} ${-height + 1}L0 ${ridgeY - 2}L${half + 3} ${-height + 1}`;
   const slope = `M0 ${ridgeY - 3}l${-depth} -1L${-half - depth - 4} ${-height - 1}L${-half - 3} ${-height + 1}Z`;
   return [
     drawSoftEllipse(4, 6, width, width * 0.3, toEmissive('#ffd9a0'), 0.85),
-    drawPath(side, darken(color, 0.42)),
-    drawPath(front, createGradient([darken(color, 0.12), lighten(color, 0.1)])),
+    drawPath(side, darkenColor(color, 0.42)),
+    drawPath(front, createGradient([darkenColor(color, 0.12), lightenColor(color, 0.1)])),
     drawClipped(front + side, [
-      drawStroke(logs.join(''), darken(color, 0.5), 0.6, 0.5),
-      drawAt(0, 4, drawStroke(gable, darken(color, 0.6), 6, 0.5)),
+      drawStroke(logs.join(''), darkenColor(color, 0.5), 0.6, 0.5),
+      drawAt(0, 4, drawStroke(gable, darkenColor(color, 0.6), 6, 0.5)),
     ]),
-    repeat(depth / 3.5, (index) =>
+    createSequence(depth / 3.5, (index) =>
       drawPath(
         `M${-half - 4 - index * 3.5} ${-height}l-1 ${6 + (index % 3) * 2}l-1 ${-6 - (index % 3) * 2}Z`,
         '#e2f3ff',
@@ -71,7 +74,7 @@ export function drawCabin(width: number, height: number, depth: number, color: s
     drawStroke(gable, '#8498d4', 6.4),
     drawPath(slope, createGradient([SNOW, SNOW_SHADE])),
     drawStroke(slope, createGradient([SNOW, SNOW_SHADE]), 4),
-    drawAt(0, 2.6, drawStroke(gable, darken(color, 0.55), 3)),
+    drawAt(0, 2.6, drawStroke(gable, darkenColor(color, 0.55), 3)),
     drawStroke(gable, SNOW, 5),
     drawPath(`M${-half - depth - 5} 0q6 -8 ${depth * 0.6 + 5} -4t${depth * 0.4 + 8} 5Z`, '#dbe6fb'),
   ];
@@ -81,7 +84,7 @@ export function drawPostbox(emblem = 'M-1 -16.4h5v3.6h-5ZM-1 -16.4l2.5 2l2.5 -2'
   return [
     drawStroke('M0 0V-12', TIMBER, 2.2),
     drawPath('M-6 -10V-20a6 5 0 0 1 12 0V-10Z', POSTAL_RED),
-    drawPath('M-6 -10V-20q0 -3 2.5 -4V-10Z', darken(POSTAL_RED, 0.3)),
+    drawPath('M-6 -10V-20q0 -3 2.5 -4V-10Z', darkenColor(POSTAL_RED, 0.3)),
     drawStroke('M-1.6 -19.5h5.4', '#3a1c30', 1.2),
     drawPath('M-7 -21.5q0 -6 7 -6t7 6q-7 -3 -14 0Z', SNOW),
     drawStroke(emblem, BRASS, 0.8),
@@ -108,8 +111,8 @@ export function drawMarkerPole(): Markup {
 /** Returns a reindeer that faces right. */
 export function drawReindeer(color: string, hasMailbags = false): Markup {
   return [
-    drawStroke('M-7 -11l-1 5l1 6M5 -11l1.4 11', darken(color, 0.4), 1.7),
-    drawStroke('M-9 -12l-2 6l.4 6M7 -12l3 5l-1 7', darken(color, 0.15), 1.9),
+    drawStroke('M-7 -11l-1 5l1 6M5 -11l1.4 11', darkenColor(color, 0.4), 1.7),
+    drawStroke('M-9 -12l-2 6l.4 6M7 -12l3 5l-1 7', darkenColor(color, 0.15), 1.9),
     drawPath(
       'M-12 -14q0 -6 7 -5.5H4l5 -6l4 -.5l5 3.6q0 2 -5 1.6Q12 -10 5 -9.5H-7q-5 0 -5 -4.5Z',
       color,
@@ -124,7 +127,7 @@ export function drawReindeer(color: string, hasMailbags = false): Markup {
     hasMailbags
       ? [
           drawPath('M-7 -20h9v9q-4.5 2 -9 0Z', POSTAL_RED),
-          drawPath('M-7 -20h9v3l-4.5 2l-4.5 -2Z', darken(POSTAL_RED)),
+          drawPath('M-7 -20h9v3l-4.5 2l-4.5 -2Z', darkenColor(POSTAL_RED)),
           drawCircle(11, -15, 1.4, BRASS),
         ]
       : '',
@@ -138,7 +141,7 @@ export const FROSTED_BIRCH: Species = {
   draw: (random, color) => [
     drawEllipse(0, -29, 11, 15, color, 0.55),
     drawEllipse(3, -32, 7, 10, SNOW, 0.5),
-    repeat(7, (index, ratio) => {
+    createSequence(7, (index, ratio) => {
       const reach = (index % 2 === 0 ? 1 : -1) * (10 - ratio * 6);
       return drawStroke(
         `M0 ${-14 - ratio * 20}q${reach * 0.8} -3 ${reach} ${-random.between(8, 12)}`,

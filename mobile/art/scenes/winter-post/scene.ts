@@ -33,7 +33,7 @@ function placeLandmarks(canvas: kit.Canvas): void {
       [318, 1566, '#ee8a5c', 0.8],
     ] as const
   ).forEach(([x, y, color, scale]) =>
-    kit.place(canvas, x, y, landmarks.drawFishingHut(color), { scale, hazeFactor: 0.2 }),
+    kit.placeSprite(canvas, x, y, landmarks.drawFishingHut(color), { scale, hazeFactor: 0.2 }),
   );
   kit.placeLandmark(canvas, 4, landmarks.drawSchool());
   kit.placeLandmark(canvas, 5, drawWhiteoutHut(), { shadowWidth: 0 });
@@ -41,14 +41,14 @@ function placeLandmarks(canvas: kit.Canvas): void {
   kit.placeLandmark(canvas, 7, landmarks.drawNumberOne(), { scale: 1.08, shadowWidth: 0 });
   kit.placeLandmark(canvas, 8, drawMittenRock());
   kit.placeLandmark(canvas, 9, landmarks.drawBellTower());
-  kit.place(canvas, 252, 2200, drawReindeer('#8d8a9c', true), {
+  kit.placeSprite(canvas, 252, 2200, drawReindeer('#8d8a9c', true), {
     scale: 1.3,
     shadowWidth: 22,
     isFlipped: true,
     size: { width: 40, height: 40 },
   });
   for (const [x, y] of kit.parsePoints('312,1030 344,1046 366,1022 88,590 58,604')) {
-    kit.place(canvas, x, y, drawReindeer('#7a6468'), {
+    kit.placeSprite(canvas, x, y, drawReindeer('#7a6468'), {
       scale: 0.66,
       shadowWidth: 20,
       isFlipped: x > 200,
@@ -75,7 +75,7 @@ function scatterTrees(canvas: kit.Canvas): void {
     SPRUCE_COLORS,
     0.95,
   );
-  kit.scatter(canvas, FROSTED_BIRCH, {
+  kit.scatterSpecies(canvas, FROSTED_BIRCH, {
     colors: BIRCH_COLORS,
     range: [630, 770],
     spacing: 34,
@@ -83,21 +83,21 @@ function scatterTrees(canvas: kit.Canvas): void {
     edgeBias: 0.9,
     scale: 1.35,
   });
-  kit.scatter(canvas, kit.SNOWY_FIR, {
+  kit.scatterSpecies(canvas, kit.SNOWY_FIR, {
     ...spruces,
     range: [1180, 1440],
     spacing: 19,
     coverage: 0.55,
     scale: 0.9,
   });
-  kit.scatter(canvas, kit.SNOWY_FIR, {
+  kit.scatterSpecies(canvas, kit.SNOWY_FIR, {
     ...spruces,
     range: [1660, 1760],
     spacing: 28,
     coverage: 0.42,
     scale: 1.1,
   });
-  kit.scatter(canvas, FROSTED_BIRCH, {
+  kit.scatterSpecies(canvas, FROSTED_BIRCH, {
     colors: BIRCH_COLORS,
     range: [1770, 1900],
     spacing: 30,
@@ -105,21 +105,21 @@ function scatterTrees(canvas: kit.Canvas): void {
     edgeBias: 1,
     scale: 1.25,
   });
-  kit.scatter(canvas, kit.SNOWY_FIR, {
+  kit.scatterSpecies(canvas, kit.SNOWY_FIR, {
     ...spruces,
     range: [1960, 2220],
     spacing: 28,
     coverage: 0.5,
     scale: 1.35,
   });
-  kit.scatter(canvas, kit.SNOWY_FIR, {
+  kit.scatterSpecies(canvas, kit.SNOWY_FIR, {
     ...spruces,
     range: [2270, 2360],
     spacing: 36,
     coverage: 0.5,
     scale: 1.9,
   });
-  kit.scatter(canvas, kit.BOULDER, {
+  kit.scatterSpecies(canvas, kit.BOULDER, {
     colors: ['#6f7cb0'],
     range: [980, 1180],
     spacing: 44,
@@ -142,7 +142,7 @@ const scene: kit.Scene = {
   coverAtmosphere: { horizonY: 200, hazeStrength: 0.25 },
   paintMap: (canvas) => {
     paintNight(canvas);
-    kit.paint(canvas, 'sky', [
+    kit.paintLayer(canvas, 'sky', [
       drawAurora('-30,250 70,270 170,236 260,268 420,240', 60, 0.5),
       drawAurora('-30,130 60,210 180,210 110,150 250,136 320,200 430,130', 120, 1),
     ]);
@@ -173,7 +173,7 @@ const scene: kit.Scene = {
       ],
       '#c0d1f3',
     );
-    kit.paint(
+    kit.paintLayer(
       canvas,
       'ground',
       kit.drawRect(
@@ -206,7 +206,7 @@ const scene: kit.Scene = {
     placeLandmarks(canvas);
     scatterTrees(canvas);
     kit.paintMist(canvas, 1160, SNOW, 0.2);
-    kit.paint(
+    kit.paintLayer(
       canvas,
       'air',
       kit
@@ -225,7 +225,7 @@ const scene: kit.Scene = {
   },
   paintCover: (canvas) => {
     paintNight(canvas);
-    kit.paint(canvas, 'sky', [
+    kit.paintLayer(canvas, 'sky', [
       drawAurora('-30,150 70,130 170,150 260,120 420,150', 50, 0.45),
       drawAurora('-30,60 60,124 190,116 120,70 250,62 320,112 430,50', 90, 1.1),
     ]);
@@ -256,7 +256,7 @@ const scene: kit.Scene = {
       shadowWidth: 0,
       hazeFactor: 0,
     });
-    kit.place(canvas, 284, 286, drawReindeer('#8d8a9c', true), {
+    kit.placeSprite(canvas, 284, 286, drawReindeer('#8d8a9c', true), {
       scale: 1.25,
       isFlipped: true,
       shadowWidth: 22,

@@ -2,9 +2,9 @@ import { drawMarkerPole, SNOW } from './parts';
 import * as kit from '../../kit';
 
 export function paintSledgeRoad(canvas: kit.Canvas): void {
-  kit.paint(canvas, 'road', kit.drawStroke(kit.traceLine(canvas.road), SNOW, 17, 0.75));
+  kit.paintLayer(canvas, 'road', kit.drawStroke(kit.traceLine(canvas.road), SNOW, 17, 0.75));
   kit.paintRoad(canvas, { colors: ['#8ea9de', '#9fb6e8', '#a9b0e2'], widths: [10, 14] });
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'road',
     [-2.6, 2.6].map((offset) =>
@@ -16,7 +16,7 @@ export function paintSledgeRoad(canvas: kit.Canvas): void {
     .forEach(([x, y], index) => {
       const isClear = canvas.milestones.every(([, milestoneY]) => Math.abs(milestoneY - y) > 22);
       if (index % 13 === 6 && index < canvas.road.length - 10 && isClear)
-        kit.place(canvas, x, y, drawMarkerPole(), {
+        kit.placeSprite(canvas, x, y, drawMarkerPole(), {
           scale: kit.getScale(canvas, y),
           hazeFactor: 0.2,
         });

@@ -49,11 +49,11 @@ export function paintDrifts(canvas: kit.Canvas, drifts: number[][], lit: string)
 }
 
 function paintFloe(canvas: kit.Canvas, x: number, y: number, radius: number): void {
-  const outline = kit.repeat(6, (index): kit.Pair => {
+  const outline = kit.createSequence(6, (index): kit.Pair => {
     const reach = radius * canvas.random.between(0.65, 1.1);
     return [x + Math.cos(index * 1.05 + x) * reach, y + Math.sin(index * 1.05 + x) * reach * 0.34];
   });
-  kit.paint(canvas, 'ground', [
+  kit.paintLayer(canvas, 'ground', [
     kit.drawPolygon(kit.movePoints(outline, 0, radius * 0.16), '#4f9cc4'),
     kit.drawPolygon(outline, '#bfe0f2'),
   ]);
@@ -77,10 +77,10 @@ export function paintCape(canvas: kit.Canvas): void {
     litColor: '#7cc0d8',
     footColor: '#3f9cb0',
   });
-  kit.paint(canvas, 'ground', kit.drawSoftEllipse(195, 291, 300, 5, '#8cf0d8', 0.7));
+  kit.paintLayer(canvas, 'ground', kit.drawSoftEllipse(195, 291, 300, 5, '#8cf0d8', 0.7));
   kit.paintGlitter(canvas, 310, 290, 110, '#5ef0b4', 56);
   kit.paintGlitter(canvas, 40, 290, 70, '#5ef0b4', 36);
-  kit.repeat(60, (_, ratio) =>
+  kit.createSequence(60, (_, ratio) =>
     paintFloe(
       canvas,
       random.between(0, 390),
@@ -100,7 +100,7 @@ export function paintCape(canvas: kit.Canvas): void {
 
 /** Paints the dark valley behind the pass, the aurora over it and the two peaks. */
 export function paintPass(canvas: kit.Canvas): void {
-  kit.paint(
+  kit.paintLayer(
     canvas,
     'ground',
     kit.drawRect(
@@ -132,7 +132,7 @@ export function paintPass(canvas: kit.Canvas): void {
     canvas.road.filter(([, y]) => y > 730 && y < 930),
     ([, y]) => 44 + ((y - 840) / 11) ** 2,
   );
-  kit.paint(canvas, 'ground', [
+  kit.paintLayer(canvas, 'ground', [
     kit.drawPolygon(
       spur,
       kit.createGradient([
@@ -203,14 +203,14 @@ export function paintLake(canvas: kit.Canvas): void {
   );
   const outline = kit.tracePolygon(shore);
   kit.markSurface(canvas, 'water', shore);
-  kit.paint(canvas, 'ground', [
+  kit.paintLayer(canvas, 'ground', [
     kit.drawPolygon(kit.movePoints(shore, 0, -5), '#8399d4'),
     kit.drawPath(outline, kit.createGradient(['#4ab4cc', '#2378b4', '#1a559c', '#2f86c0'])),
     kit.drawClipped(outline, [
       drawAurora('-20,1440 70,1400 150,1450 260,1396 410,1380', 100, 0.4),
       drawAurora('120,1600 220,1560 300,1590 420,1540', 80, 0.3),
       [44, 26, 12].map((width) => kit.drawStroke(outline, '#c8eeff', width, 0.2)),
-      kit.repeat(12, (index, ratio) =>
+      kit.createSequence(12, (index, ratio) =>
         drawCrack(
           random,
           [index % 2 === 0 ? -5 : 395, 1240 + ratio * 370],
@@ -218,11 +218,11 @@ export function paintLake(canvas: kit.Canvas): void {
           9,
         ),
       ),
-      kit.repeat(30, () => {
+      kit.createSequence(30, () => {
         const [x, y] = [random.between(0, 390), random.between(1220, 1630)];
         return [
           kit.drawSoftEllipse(x, y, random.between(20, 60), 3, SNOW, 0.35),
-          kit.repeat(3, (index) =>
+          kit.createSequence(3, (index) =>
             kit.drawEllipse(
               x,
               y + 14 + index * 2.6,

@@ -7,7 +7,7 @@ import {
   drawRect,
   drawStroke,
   type Markup,
-  repeat,
+  createSequence,
 } from '../../kit';
 import { createCaptionStyle, createTitleStyle, drawText } from '../lettering';
 import { drawBirds, drawHatching, drawPaper, PAPER, tracePerforatedSheet } from '../paper';
@@ -44,7 +44,7 @@ export function drawCamiDeRondaStamp(): Markup {
       drawRect(82, -130, 96, 54, PAPER),
       drawCircle(122, -22, 42, CORAL),
       drawRect(-180, -16, 360, 100, TURQUOISE),
-      repeat(5, (row) =>
+      createSequence(5, (row) =>
         drawStroke(
           `M${-90 + (row % 2) * 14} ${row * 17}${'q14 8 28 0'.repeat(10)}`,
           PAPER,

@@ -7,7 +7,7 @@ import {
   drawRect,
   drawStroke,
   type Markup,
-  repeat,
+  createSequence,
 } from '../../kit';
 import { traceSparkle, traceSunburst } from '../../kit/outlines';
 import { createCaptionStyle, createTitleStyle, drawText } from '../lettering';
@@ -40,7 +40,7 @@ export function drawCaminoFrancesStamp(): Markup {
         drawAt(0, 52, drawScallop(GOLD, CRIMSON), { scale: 1.5 }),
         drawPath('M-180 20L-140-10L-112 14L-92 4L-50 44H60Q120 14 180 22V90H-180Z', '#CC7C60'),
         drawPath('M-180 50Q-80 36 0 44T180 42V210H-180Z', GOLD),
-        repeat(15, (index) =>
+        createSequence(15, (index) =>
           drawStroke(`M${(index - 7) * 22} 52L${(index - 7) * 64} 200`, CRIMSON, 1.6, 0.55),
         ),
         drawPath('M-180 118Q-60 92 20 128T180 110V210H-180Z', CRIMSON),

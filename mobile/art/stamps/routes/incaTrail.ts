@@ -6,7 +6,7 @@ import {
   drawRect,
   drawStroke,
   type Markup,
-  repeat,
+  createSequence,
 } from '../../kit';
 import { traceSunburst } from '../../kit/outlines';
 import { createCaptionStyle, createTitleStyle, drawText } from '../lettering';
@@ -60,7 +60,7 @@ export function drawIncaTrailStamp(): Markup {
         LIME,
         4,
       ),
-      repeat(5, (index) => {
+      createSequence(5, (index) => {
         const [half, y] = [100 + index * 22, 14 + index * 13];
         return [
           drawRect(-half, y, half * 2, 16, LIME),

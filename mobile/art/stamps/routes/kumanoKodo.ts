@@ -6,7 +6,7 @@ import {
   drawRect,
   drawStroke,
   type Markup,
-  repeat,
+  createSequence,
 } from '../../kit';
 import { formatPolar, spreadAngles, traceDots } from '../../kit/outlines';
 import { createCaptionStyle, createTitleStyle, drawText } from '../lettering';
@@ -24,7 +24,7 @@ function traceOctagon(radius: number): string {
 
 function drawPagoda(): Markup {
   const roof = 'M-68-38Q-36-38-22-58H22Q36-38 68-38Q60-27 40-27H-40Q-60-27-68-38Z';
-  const tiers = repeat(3, (index) =>
+  const tiers = createSequence(3, (index) =>
     drawAt(
       0,
       -index * 47,

@@ -5,7 +5,7 @@ import {
   drawRect,
   drawStroke,
   type Markup,
-  repeat,
+  createSequence,
 } from '../../kit';
 import { createCaptionStyle, createTitleStyle, drawText } from '../lettering';
 import { drawHatching, drawPaper, PAPER, tracePerforatedSheet } from '../paper';
@@ -20,7 +20,7 @@ const WINDOW = 'M-142-178H142V116H-142Z';
 /** Returns a rhyolite ridge with its summit at (`x`, `y`), in strata of `colors`. */
 function drawStripedHill(x: number, y: number, colors: string[]): Markup {
   const outline = 'M-190 170L-130 76L-92 44L-66 50L-30 12L0 0L26 22L52 26L96 78L190 170Z';
-  const strata = repeat(9, (index) =>
+  const strata = createSequence(9, (index) =>
     drawPath(
       `M-200 ${index * 19 + 24}q60 10 110-22t90-14t80-18t120-10V200H-200Z`,
       colors[index % colors.length],

@@ -8,7 +8,7 @@ import {
   drawRect,
   drawStroke,
   type Markup,
-  repeat,
+  createSequence,
 } from '../../kit';
 import { traceDots } from '../../kit/outlines';
 import { createCaptionStyle, createTitleStyle, drawText } from '../lettering';
@@ -56,7 +56,7 @@ function drawMonastery(): Markup {
     drawStroke(`${walls}M-22 16V66M4 24V66`, WINE, 3),
     drawPath('M-89 17l8-11H-22V17ZM4 25V14H77l8 11ZM-26-13L-9-28L8-13Z', WINE),
     drawArcade(-9, 6, 20, 2, 13, WINE),
-    repeat(3, (row) => drawArcade(-53, 32 + row * 13, 54, 5, 8, WINE)),
+    createSequence(3, (row) => drawArcade(-53, 32 + row * 13, 54, 5, 8, WINE)),
     drawArcade(42, 40, 66, 6, 8, WINE),
     drawArcade(42, 66, 66, 3, 19, WINE),
     drawArch(-9, 42, 7, 15, WINE),

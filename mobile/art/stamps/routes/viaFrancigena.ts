@@ -8,7 +8,7 @@ import {
   drawRect,
   drawStroke,
   type Markup,
-  repeat,
+  createSequence,
 } from '../../kit';
 import { traceEllipse } from '../../kit/outlines';
 import { createCaptionStyle, createTitleStyle, drawText } from '../lettering';
@@ -70,7 +70,7 @@ export function drawViaFrancigenaStamp(): Markup {
       drawPath(vineyard, OLIVE),
       drawClipped(
         vineyard,
-        repeat(9, (index) => drawStroke(`M${-150 + index * 22} 20l-60 70`, '#98A04C', 4)),
+        createSequence(9, (index) => drawStroke(`M${-150 + index * 22} 20l-60 70`, '#98A04C', 4)),
       ),
       drawPath('M-2-8C-30 8 60 14 34 32S-24 50-20 80H34C10 56 76 50 62 26S-8 6 6-8Z', PAPER),
       drawCypresses(
