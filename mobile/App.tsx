@@ -11,11 +11,17 @@ import { AppStoreContext } from '@/hooks/useAppStore';
 import { ReduceMotionContext, useSystemReduceMotion } from '@/hooks/useReduceMotion';
 import { getI18n } from '@/i18n';
 import AppNavigation from '@/navigation/AppNavigation';
-import FaultScreen from '@/screens/FaultScreen';
+import ErrorScreen from '@/screens/ErrorScreen';
 import { selectLanguage, type AppStore } from '@/stores/appState';
 
+type Props = {
+  store: AppStore;
+  /** Called once the navigator can receive links. */
+  onReady?: () => void;
+};
+
 /** Renders nothing, which keeps the splash screen up, until the stored state is loaded. */
-export default function App({ store }: { store: AppStore }): ReactElement | null {
+export default function App({ store, onReady }: Props): ReactElement | null {
   const isHydrated = useStore(store, (state) => state.isHydrated);
   const language = useStore(store, selectLanguage);
   const isMotionReduced = useSystemReduceMotion();
@@ -31,8 +37,8 @@ export default function App({ store }: { store: AppStore }): ReactElement | null
             <SafeAreaProvider>
               <ActionSheetProvider>
                 <ThemeRoot>
-                  <ErrorBoundary Fallback={FaultScreen}>
-                    {(isRetry) => <AppNavigation isRetry={isRetry} />}
+                  <ErrorBoundary Fallback={ErrorScreen}>
+                    {(isRetry) => <AppNavigation isRetry={isRetry} onReady={onReady} />}
                   </ErrorBoundary>
                 </ThemeRoot>
               </ActionSheetProvider>

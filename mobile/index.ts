@@ -2,7 +2,6 @@ import './global.css';
 
 import { registerRootComponent } from 'expo';
 import { createElement, type ReactElement, useEffect } from 'react';
-import { useStore } from 'zustand';
 
 import App from './App';
 import { registerRefreshTriggers } from './services/background/registerRefreshTriggers';
@@ -16,13 +15,9 @@ registerRefreshTriggers(store);
 const noticeTaps = listenToNoticeTaps();
 
 function Root(): ReactElement {
-  // App mounts its navigator, which receives links, once the store has hydrated.
-  const isHydrated = useStore(store, (state) => state.isHydrated);
-  useEffect(() => {
-    noticeTaps.setCanOpenLinks(isHydrated);
-    return () => noticeTaps.setCanOpenLinks(false);
-  }, [isHydrated]);
-  return createElement(App, { store });
+  // Android keeps this module alive after its activity is destroyed.
+  useEffect(() => () => noticeTaps.setCanOpenLinks(false), []);
+  return createElement(App, { store, onReady: () => noticeTaps.setCanOpenLinks(true) });
 }
 
 registerRootComponent(Root);

@@ -15,23 +15,25 @@ type Props = { image: number; title: string; body: string; isCurrent: boolean };
 export default function OnboardingCard({ image, title, body, isCurrent }: Props): ReactElement {
   const { width, height } = useScreenSize();
   return (
-    <ScrollView aria-hidden={!isCurrent} tabIndex={isCurrent ? 0 : -1} style={{ width }}>
-      <View className="overflow-hidden rounded-b-[40px]">
-        <Picture
-          source={image}
-          style={{ height: Math.max(height - RESERVED_HEIGHT, MIN_PICTURE_HEIGHT) }}
-        />
-      </View>
-      <Entrance index={1}>
-        <View className="gap-3 px-6 pt-7">
-          <Text variant="title" role="heading" className="text-center">
-            {title}
-          </Text>
-          <Text variant="story" tone="muted" className="text-center">
-            {body}
-          </Text>
+    <View aria-hidden={!isCurrent} collapsable={false} style={{ width }}>
+      <ScrollView tabIndex={isCurrent ? 0 : -1}>
+        <View className="overflow-hidden rounded-b-[40px]">
+          <Picture
+            source={image}
+            style={{ height: Math.max(height - RESERVED_HEIGHT, MIN_PICTURE_HEIGHT) }}
+          />
         </View>
-      </Entrance>
-    </ScrollView>
+        <Entrance index={1}>
+          <View className="gap-3 px-6 pt-7">
+            <Text variant="title" role="heading" className="text-center">
+              {title}
+            </Text>
+            <Text variant="story" tone="muted" className="text-center">
+              {body}
+            </Text>
+          </View>
+        </Entrance>
+      </ScrollView>
+    </View>
   );
 }

@@ -1,7 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
-import { toast, Toaster } from 'sonner-native';
+import { Toaster } from 'sonner-native';
 
 import Icon from '@/components/ui/Icon';
+import { showToast } from '@/components/ui/toasts';
 import { FONTS } from '@/constants/theme';
 import { useAppState } from '@/hooks/useAppStore';
 import { useLocale } from '@/hooks/useLocale';
@@ -15,12 +16,14 @@ export default function ToastHost(): ReactElement {
 
   useEffect(() => {
     if (hasWriteFailed) {
-      toast.error(t('today.writeFailedTitle'));
+      showToast(t('today.writeFailedTitle'), 'error');
     }
   }, [hasWriteFailed, t]);
 
   return (
     <Toaster
+      // The overlay would be modal to VoiceOver. The toaster already renders above the sheets.
+      fullWindowOverlay={false}
       theme={scheme}
       visibleToasts={1}
       icons={{

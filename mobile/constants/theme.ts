@@ -50,4 +50,5 @@ export const FONTS = {
 } as const;
 
 export const SCREEN_MARGIN = 20;
+export const CARD_GAP = 14;
 export const CARD_RADIUS = 24;

@@ -42,7 +42,7 @@ async function startSession(scenarioName: string | null): Promise<DevSession> {
 }
 
 export default function DevRoot(): ReactElement | null {
-  const [areFontsLoaded] = useFonts(FONT_FILES);
+  const [areFontsLoaded] = useFonts(IS_BROWSER ? FONT_FILES : {});
   const [request, setRequest] = useState({ scenarioName: query.get('scenario') });
   const [session, setSession] = useState<DevSession | null>(null);
 

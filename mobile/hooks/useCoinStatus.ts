@@ -8,7 +8,6 @@ type CoinStatus = {
   earnedAt: Instant | undefined;
   /** "???" for a secret that is not earned. */
   name: string;
-  isHidden: boolean;
 };
 
 export function useCoinStatus(coin: Coin): CoinStatus {
@@ -17,5 +16,5 @@ export function useCoinStatus(coin: Coin): CoinStatus {
     (state) => state.earnedCoins.find(({ coinId }) => coinId === coin.id)?.earnedAt,
   );
   const isHidden = coin.variant === 'secret' && earnedAt === undefined;
-  return { earnedAt, isHidden, name: isHidden ? t('collection.hidden') : coin.name[language] };
+  return { earnedAt, name: isHidden ? t('collection.hidden') : coin.name[language] };
 }

@@ -1,4 +1,5 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
+import { useEffect, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CARD_RADIUS, FONTS } from '@/constants/theme';
@@ -15,6 +16,13 @@ export function useMenu(): (menu: Menu) => void {
   const { t } = useLocale();
   const { scheme, colors } = useTheme();
   const insets = useSafeAreaInsets();
+
+  // On Android the library reports a choice before its own closing has rendered, and would drop a
+  // menu opened at that moment. An effect runs after that render.
+  const [selection, setSelection] = useState<{ item: MenuItem | undefined }>();
+  useEffect(() => {
+    selection?.item?.onSelect();
+  }, [selection]);
 
   return ({ title, message, items }) => {
     showActionSheetWithOptions(
@@ -37,7 +45,7 @@ export function useMenu(): (menu: Menu) => void {
         messageTextStyle: { color: colors.muted, fontFamily: FONTS.regular, fontSize: 16 },
         textStyle: { color: colors.text, fontFamily: FONTS.semibold, fontSize: 17 },
       },
-      (index = items.length) => items[index]?.onSelect(),
+      (index = items.length) => setSelection({ item: items[index] }),
     );
   };
 }

@@ -1,6 +1,6 @@
 import { impactAsync } from 'expo-haptics';
-import { toast } from 'sonner-native';
 
+import { showToast } from '@/components/ui/toasts';
 import { getJourney } from '@/content/catalog';
 import type { Run, RunOptions } from '@/domain/run';
 
@@ -49,19 +49,19 @@ export function useRunActions(): RunActions {
       openSheet({ kind: 'slot', reason: 'resume', journeyId: run.journeyId, onRetry });
     } else {
       closeAllSheets();
-      toast.success(t('run.resumedToast'));
+      showToast(t('run.resumedToast'));
     }
   }
 
   function pauseRun(run: Run): void {
     actions.pauseRun(run.id);
-    toast.success(t('run.pausedToast'));
+    showToast(t('run.pausedToast'));
   }
 
   function confirmAbandon(run: Run, onAbandoned?: () => void): void {
     const abandonRun = (): void => {
       actions.abandonRun(run.id);
-      toast.success(t('run.abandonedToast'));
+      showToast(t('run.abandonedToast'));
       onAbandoned?.();
     };
     showMenu({

@@ -12,7 +12,7 @@ import { getPathLength, samplePathPoses, type PathPose } from '@/domain/pathGeom
 
 import { useReduceMotion } from './useReduceMotion';
 
-export const MAX_WALK_DURATION_MS = 2800;
+const MAX_WALK_DURATION_MS = 2800;
 const MIN_WALK_DURATION_MS = 900;
 const DURATION_MS_PER_UNIT = 14;
 const STRIDE_DURATION_MS = 520;

@@ -13,9 +13,10 @@ import RootNavigator from './RootNavigator';
 type Props = {
   /** True after a render error: start at the first screen, not at the link that may have caused it. */
   isRetry: boolean;
+  onReady?: () => void;
 };
 
-export default function AppNavigation({ isRetry }: Props): ReactElement {
+export default function AppNavigation({ isRetry, onReady }: Props): ReactElement {
   useForegroundRefresh();
   const hasOnboarded = useAppState((state) => state.hasOnboarded);
   const { scheme, colors } = useTheme();
@@ -25,6 +26,7 @@ export default function AppNavigation({ isRetry }: Props): ReactElement {
   return (
     <NavigationContainer
       theme={theme}
+      onReady={onReady}
       linking={getLinking(hasOnboarded)}
       initialState={
         isRetry ? { routes: [{ name: hasOnboarded ? 'Tabs' : 'Onboarding' }] } : undefined

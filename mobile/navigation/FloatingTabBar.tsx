@@ -4,11 +4,14 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { selectionAsync } from 'expo-haptics';
 import { useContext, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 
 import Icon, { type IconName } from '@/components/ui/Icon';
 import SlidingIndicator from '@/components/ui/SlidingIndicator';
 import Text from '@/components/ui/Text';
+
+/** iOS has no accessibility trait for a tab. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TAB_ICONS: Record<string, IconName> = {
   Today: 'footsteps',
@@ -47,7 +50,7 @@ export default function FloatingTabBar({
           return (
             <Pressable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={title}
               aria-selected={index === state.index}
               onPress={() => selectTab(route)}

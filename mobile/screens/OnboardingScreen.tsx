@@ -35,7 +35,7 @@ export default function OnboardingScreen(): ReactElement {
     pagerRef.current?.scrollTo({ x: (pageIndex + 1) * width, animated: !isMotionReduced });
   };
 
-  // Only a page that has come to rest counts, so the scroll that Next starts cannot undo it.
+  // Only an offset at a page counts, so the scroll that Next starts does not reset the index.
   const trackPage = (position: number): void => {
     if (Math.abs(position - Math.round(position)) < PAGE_TOLERANCE) {
       setPageIndex(Math.round(position));
@@ -56,7 +56,10 @@ export default function OnboardingScreen(): ReactElement {
         pagingEnabled
         bounces={false}
         showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={32}
+        scrollEventThrottle={16}
+        onMomentumScrollEnd={({ nativeEvent }) =>
+          setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
+        }
         onScroll={({ nativeEvent }) => trackPage(nativeEvent.contentOffset.x / width)}
       >
         {PAGES.map(({ key, image }, index) => (

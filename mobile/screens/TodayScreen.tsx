@@ -12,7 +12,8 @@ import TodayNotices from '@/components/today/TodayNotices';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import Entrance from '@/components/ui/Entrance';
-import TabScreen, { CARD_GAP, useTabListStyle } from '@/components/ui/TabScreen';
+import TabScreen, { useTabListStyle } from '@/components/ui/TabScreen';
+import { CARD_GAP } from '@/constants/theme';
 import type { Run } from '@/domain/run';
 import { useAppState } from '@/hooks/useAppStore';
 import { useDestinations } from '@/hooks/useDestinations';
@@ -50,7 +51,7 @@ export default function TodayScreen(): ReactElement {
         renderItem={({ item }) => (
           <RunCard
             run={item}
-            isLone={runs.length === 1}
+            isOnlyCard={runs.length === 1}
             onPress={() => navigation.navigate('JourneyMap', { runId: item.id })}
           />
         )}

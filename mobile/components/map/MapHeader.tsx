@@ -21,7 +21,7 @@ export default function MapHeader({ run }: { run: Run }): ReactElement {
   const { openSheet } = useSheets();
   const showMenu = useMenu();
   const { t } = useLocale();
-  const { title } = useRunText(run);
+  const { title, summary } = useRunText(run);
   const insets = useSafeAreaInsets();
 
   const setWidgetRun = (): void => {
@@ -48,6 +48,7 @@ export default function MapHeader({ run }: { run: Run }): ReactElement {
             variant="subheading"
             tone="onArt"
             role="heading"
+            aria-label={`${title}, ${summary}`}
             className="text-center"
             maxFontSizeMultiplier={1.3}
           >

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { scrollTo, useAnimatedReaction, useAnimatedRef } from 'react-native-reanimated';
 
@@ -10,24 +10,24 @@ import { SCENE_WIDTH } from '@/domain/sceneLayout';
 import { useScreenSize } from '@/hooks/useScreenSize';
 import { useWalk } from '@/hooks/useWalk';
 
-import MapGround from './MapGround';
+import MapBackground from './MapBackground';
 import MilestoneMarker from './MilestoneMarker';
 import SightMarker from './SightMarker';
 
 /** Where the avatar stands in the viewport, from the top. */
 const AVATAR_VIEWPORT_FRACTION = 0.62;
 
-type Props = { run: Run; lastViewedM: number };
+type Props = { run: Run; fromM: number; toM: number };
 
-/** The scrolling scene. It opens at `lastViewedM` and follows the avatar to the run's progress. */
-export default function MapScene({ run, lastViewedM }: Props): ReactElement {
+/** The scrolling scene. It opens at `fromM` and follows the avatar to `toM`. */
+export default function MapScene({ run, fromM, toM }: Props): ReactElement {
   const route = getRunRoute(run);
   const { journey } = route;
   const scale = useScreenSize().width / SCENE_WIDTH;
   const walk = useWalk(
     journey,
-    getProgress(route, run.progressM).pathFraction,
-    getProgress(route, lastViewedM).pathFraction,
+    getProgress(route, toM).pathFraction,
+    getProgress(route, fromM).pathFraction,
   );
 
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
@@ -43,7 +43,7 @@ export default function MapScene({ run, lastViewedM }: Props): ReactElement {
     },
   );
 
-  const passedSights = getSightsBetween(route, 0, run.progressM);
+  const markerProps = { run, scale, walk };
   return (
     <Animated.ScrollView
       ref={scrollRef}
@@ -53,12 +53,14 @@ export default function MapScene({ run, lastViewedM }: Props): ReactElement {
       onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
     >
       <View style={{ height: journey.sceneHeight * scale }}>
-        <MapGround journey={journey} scale={scale} walk={walk} scrollRef={scrollRef} />
-        {passedSights.map((sight) => (
-          <SightMarker key={sight.id} run={run} sight={sight} scale={scale} walk={walk} />
-        ))}
+        <MapBackground journey={journey} scale={scale} walk={walk} scrollRef={scrollRef} />
         {route.stages.map((stage) => (
-          <MilestoneMarker key={stage.id} run={run} stage={stage} scale={scale} walk={walk} />
+          <Fragment key={stage.id}>
+            {getSightsBetween(route, stage.startM, Math.min(stage.endM, toM)).map((sight) => (
+              <SightMarker key={sight.id} sight={sight} {...markerProps} />
+            ))}
+            <MilestoneMarker stage={stage} {...markerProps} />
+          </Fragment>
         ))}
         <Avatar walk={walk} scale={scale} />
       </View>

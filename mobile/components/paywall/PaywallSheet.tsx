@@ -2,7 +2,6 @@ import { BlurView } from 'expo-blur';
 import { notificationAsync } from 'expo-haptics';
 import { useEffect, useEffectEvent, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { toast } from 'sonner-native';
 
 import { illustrations } from '@/assets/illustrations';
 import Button from '@/components/ui/Button';
@@ -10,6 +9,7 @@ import Icon from '@/components/ui/Icon';
 import Picture from '@/components/ui/Picture';
 import Sheet from '@/components/ui/Sheet';
 import Text from '@/components/ui/Text';
+import { showToast } from '@/components/ui/toasts';
 import { JOURNEYS } from '@/content/catalog';
 import { useIsVoyager } from '@/hooks/useAppStore';
 import { useLocale } from '@/hooks/useLocale';
@@ -43,7 +43,7 @@ export default function PaywallSheet({
   // A purchase, a restore and the approval of a pending purchase all end here.
   const continueAsVoyager = useEffectEvent(() => {
     void notificationAsync();
-    toast.success(t('paywall.welcome'));
+    showToast(t('paywall.welcome'));
     onClose();
     onSubscribed?.();
   });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { toast } from 'sonner-native';
 
 import Row from '@/components/ui/Row';
+import { showToast } from '@/components/ui/toasts';
 import { useAppActions, useAppState } from '@/hooks/useAppStore';
 import { useLocale } from '@/hooks/useLocale';
 import { useMenu } from '@/hooks/useMenu';
@@ -14,7 +14,7 @@ export default function DeleteProgressRow(): ReactElement {
 
   const deleteProgress = async (): Promise<void> => {
     await actions.deleteAllProgress();
-    toast.success(t('settings.deleted'));
+    showToast(t('settings.deleted'));
   };
 
   const askSecondConfirmation = (): void =>

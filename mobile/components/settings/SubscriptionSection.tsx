@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { toast } from 'sonner-native';
 
 import Row from '@/components/ui/Row';
 import Section from '@/components/ui/Section';
+import { showToast } from '@/components/ui/toasts';
 import { useAppState, useAppStore } from '@/hooks/useAppStore';
 import { useLocale } from '@/hooks/useLocale';
 import { useSheets } from '@/hooks/useSheets';
@@ -16,7 +16,7 @@ export default function SubscriptionSection(): ReactElement {
   const manageSubscription = (): void => {
     services.billing
       .openSubscriptionManagement()
-      .catch(() => toast.error(t('paywall.unavailableTitle')));
+      .catch(() => showToast(t('paywall.unavailableTitle'), 'error'));
   };
 
   if (!voyager) {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { toast } from 'sonner-native';
 
 import Row from '@/components/ui/Row';
 import Section from '@/components/ui/Section';
 import SwitchRow from '@/components/ui/SwitchRow';
+import { showToast } from '@/components/ui/toasts';
 import { useAppActions, useAppState, useIsVoyager } from '@/hooks/useAppStore';
 import { useLocale } from '@/hooks/useLocale';
 import { useMenu } from '@/hooks/useMenu';
@@ -29,11 +29,20 @@ export default function SyncSection(): ReactElement {
     }
   };
 
+  const openLinkSheet = (): void => openSheet({ kind: 'linkDevice' });
+
   const deleteAccount = async (): Promise<void> => {
-    if ((await actions.deleteCloudAccount()) === 'deleted') {
-      toast.success(t('sync.accountDeleted'));
+    const outcome = await actions.deleteCloudAccount();
+    if (outcome === 'deleted') {
+      showToast(t('sync.accountDeleted'));
+    } else if (outcome === 'needsLink') {
+      showMenu({
+        title: t('sync.needsLinkTitle'),
+        message: t('sync.needsLinkBody'),
+        items: [{ label: t('sync.confirm'), onSelect: openLinkSheet }],
+      });
     } else {
-      toast.error(t('sync.error.unreachable'));
+      showToast(t('sync.error.unreachable'), 'error');
     }
   };
 
@@ -72,7 +81,7 @@ export default function SyncSection(): ReactElement {
           icon="phone-portrait"
           label={t('sync.link')}
           hint={linkedEmail ?? undefined}
-          onPress={() => openSheet({ kind: 'linkDevice' })}
+          onPress={openLinkSheet}
         />
       )}
       {hasCloudAccount && (

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { toast } from 'sonner-native';
 
 import Row from '@/components/ui/Row';
 import Section from '@/components/ui/Section';
 import SwitchRow from '@/components/ui/SwitchRow';
+import { showToast } from '@/components/ui/toasts';
 import { useAppActions, useAppState } from '@/hooks/useAppStore';
 import { useLocale } from '@/hooks/useLocale';
 
@@ -18,7 +18,7 @@ export default function WalkingSection(): ReactElement {
 
   const changeStageNotice = async (isOn: boolean): Promise<void> => {
     if ((await actions.setStageNoticeEnabled(isOn)) !== isOn) {
-      toast.error(t('settings.stageNoticeDenied'));
+      showToast(t('settings.stageNoticeDenied'), 'error');
     }
   };
 

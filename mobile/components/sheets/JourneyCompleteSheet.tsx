@@ -37,7 +37,7 @@ export default function JourneyCompleteSheet({ run, coinIds, onClose }: Props): 
       : [t('celebration.stampEarned')]),
   ];
 
-  const closeThen = (navigate: () => void) => (): void => {
+  const createCloseHandler = (navigate: () => void) => (): void => {
     onClose();
     navigate();
   };
@@ -60,7 +60,7 @@ export default function JourneyCompleteSheet({ run, coinIds, onClose }: Props): 
         <>
           <Button
             label={t(isQuest ? 'celebration.viewCollection' : 'celebration.viewJournal')}
-            onPress={closeThen(isQuest ? openCollection : openJournal)}
+            onPress={createCloseHandler(isQuest ? openCollection : openJournal)}
           />
           <View className="flex-row flex-wrap gap-2">
             {isQuest && (
@@ -70,7 +70,7 @@ export default function JourneyCompleteSheet({ run, coinIds, onClose }: Props): 
               label={t('celebration.startAnother')}
               variant="secondary"
               size="small"
-              onPress={closeThen(openLibrary)}
+              onPress={createCloseHandler(openLibrary)}
               className="grow"
             />
           </View>

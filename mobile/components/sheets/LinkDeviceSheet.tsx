@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { toast } from 'sonner-native';
 
 import { illustrations } from '@/assets/illustrations';
 import Button from '@/components/ui/Button';
 import Sheet from '@/components/ui/Sheet';
 import Text from '@/components/ui/Text';
 import TextField from '@/components/ui/TextField';
+import { showToast } from '@/components/ui/toasts';
 import { useAppActions, useAppState } from '@/hooks/useAppStore';
 import { useLocale } from '@/hooks/useLocale';
 import type { LinkOutcome } from '@/stores/appState';
@@ -19,6 +19,7 @@ export default function LinkDeviceSheet({ onClose }: { onClose: () => void }): R
   const [email, setEmail] = useState(useAppState((state) => state.linkedEmail) ?? '');
   const [code, setCode] = useState('');
   const [isCodeSent, setIsCodeSent] = useState(false);
+  const [isTyping, setIsTyping] = useState(false);
   const [isBusy, setIsBusy] = useState(false);
   const [error, setError] = useState<string>();
 
@@ -45,9 +46,10 @@ export default function LinkDeviceSheet({ onClose }: { onClose: () => void }): R
       () => actions.requestLinkCode(email),
       () => {
         if (isCodeSent) {
-          toast.success(t('sync.resent'));
+          showToast(t('sync.resent'));
         }
         setCode('');
+        setIsTyping(true);
         setIsCodeSent(true);
       },
     );
@@ -56,7 +58,7 @@ export default function LinkDeviceSheet({ onClose }: { onClose: () => void }): R
     submitRequest(
       () => actions.submitLinkCode(email, code),
       () => {
-        toast.success(t('sync.linked'));
+        showToast(t('sync.linked'));
         onClose();
       },
     );
@@ -68,11 +70,12 @@ export default function LinkDeviceSheet({ onClose }: { onClose: () => void }): R
 
   return (
     <Sheet
-      art={<SheetVignette image={illustrations.cloud} />}
+      // The picture would push the field's button under the keyboard.
+      art={!isTyping && <SheetVignette image={illustrations.cloud} />}
       title={t('sync.link')}
       onClose={onClose}
     >
-      <Text tone="muted" className="-mt-2 text-center">
+      <Text tone="muted" className={isTyping ? '-mt-2' : '-mt-2 text-center'}>
         {isCodeSent ? t('sync.codeBody', { email: email.trim() }) : t('sync.linkBody')}
       </Text>
       {isCodeSent ? (
@@ -85,6 +88,7 @@ export default function LinkDeviceSheet({ onClose }: { onClose: () => void }): R
             inputMode="numeric"
             autoComplete="one-time-code"
             autoFocus
+            enterKeyHint="done"
             onChangeText={setCode}
             onSubmitEditing={submitCode}
           />
@@ -109,6 +113,7 @@ export default function LinkDeviceSheet({ onClose }: { onClose: () => void }): R
             inputMode="email"
             autoComplete="email"
             enterKeyHint="send"
+            onFocus={() => setIsTyping(true)}
             onChangeText={setEmail}
             onSubmitEditing={requestCode}
           />

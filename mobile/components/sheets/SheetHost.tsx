@@ -1,6 +1,6 @@
 import { BlurTargetView } from 'expo-blur';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { useAppState } from '@/hooks/useAppStore';
@@ -19,6 +19,12 @@ export default function SheetHost({ children }: { children: ReactNode }): ReactE
   const request = requests.at(-1);
   const sheetKey = request?.kind ?? celebration?.id;
 
+  // A link from a widget or a notice opens its screen uncovered.
+  useEffect(() => {
+    const subscription = Linking.addEventListener('url', () => setRequests([]));
+    return () => subscription.remove();
+  }, []);
+
   const controls: SheetControls = {
     openSheet: (next) =>
       setRequests((current) => [...current.filter(({ kind }) => kind !== next.kind), next]),
@@ -29,7 +35,8 @@ export default function SheetHost({ children }: { children: ReactNode }): ReactE
   return (
     <SheetControlsContext value={controls}>
       <BlurTargetView ref={blurTargetRef} style={styles.screens}>
-        <View aria-hidden={sheetKey !== undefined} style={styles.screens}>
+        {/* Never flattened, so that hiding it does not move the native screens to another parent. */}
+        <View collapsable={false} aria-hidden={sheetKey !== undefined} style={styles.screens}>
           {children}
         </View>
       </BlurTargetView>

@@ -30,7 +30,7 @@ export default function SlotSheet({ request, onClose }: Props): ReactElement {
   const blockingRuns = isStart ? getSlotRuns(runs) : getActiveRuns(runs);
   const title = getJourney(journeyId).title[language];
 
-  // A paused run keeps its slot, so pausing makes way for a resume but not for a start.
+  // A paused run keeps its slot, so pausing allows a resume but not a start.
   const pauseRun = (run: Run): void => {
     actions.pauseRun(run.id);
     if (!isStart) {

@@ -17,12 +17,12 @@ import { useScreenSize } from '@/hooks/useScreenSize';
 
 import CaptionRow from './CaptionRow';
 
-/** The scene's share of the screen height. A lone card has room to show more of it. */
-const SCENE_HEIGHT_FRACTIONS = { lone: 0.42, shared: 0.21 };
+/** The scene's share of the screen height. A single card has room to show more of it. */
+const SCENE_HEIGHT_FRACTIONS = { single: 0.42, multiple: 0.21 };
 
-type Props = { run: Run; isLone: boolean; onPress: () => void };
+type Props = { run: Run; isOnlyCard: boolean; onPress: () => void };
 
-export default function RunCard({ run, isLone, onPress }: Props): ReactElement {
+export default function RunCard({ run, isOnlyCard, onPress }: Props): ReactElement {
   const { t, language, formatter } = useLocale();
   const { title, summary, modeLabels } = useRunText(run);
   const { getToggleItem, getAbandonItem } = useRunActions();
@@ -61,7 +61,7 @@ export default function RunCard({ run, isLone, onPress }: Props): ReactElement {
           journey={route.journey}
           pathFraction={pathFraction}
           width={screen.width - 2 * SCREEN_MARGIN}
-          height={screen.height * SCENE_HEIGHT_FRACTIONS[isLone ? 'lone' : 'shared']}
+          height={screen.height * SCENE_HEIGHT_FRACTIONS[isOnlyCard ? 'single' : 'multiple']}
         />
         <View className="gap-1 p-4 pt-3">
           <View className="flex-row items-baseline justify-between gap-3">

@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { BACKGROUND_CLASSES, type Background } from './backgrounds';
 import Button from './Button';
 import Picture from './Picture';
 import Text from './Text';
-
-const BACKGROUND_CLASSES = { surface: 'bg-surface', background: 'bg-background' };
 
 type Props = {
   image: number;
   title: string;
   body: string;
   action: { label: string; onPress: () => void };
-  background?: keyof typeof BACKGROUND_CLASSES;
+  background?: Background;
 };
 
 export default function Banner({

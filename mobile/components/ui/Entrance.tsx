@@ -1,5 +1,7 @@
-import { MotiView } from 'moti';
+// The package root also bundles framer-motion, which only exit animations need.
+import { useMotify } from 'moti/author';
 import type { ReactElement, ReactNode } from 'react';
+import Animated from 'react-native-reanimated';
 
 import { useReduceMotion } from '@/hooks/useReduceMotion';
 
@@ -25,12 +27,13 @@ type Props = { effect?: keyof typeof EFFECTS; index?: number; children: ReactNod
 export default function Entrance({ effect = 'rise', index = 0, children }: Props): ReactElement {
   const { from, to, duration } = EFFECTS[effect];
   const delay = Math.min(index, MAX_STAGGER_INDEX) * STAGGER_MS;
+  const { style } = useMotify({
+    from,
+    animate: to,
+    transition: { type: 'timing', duration, delay },
+  });
   if (useReduceMotion()) {
     return <>{children}</>;
   }
-  return (
-    <MotiView from={from} animate={to} transition={{ type: 'timing', duration, delay }}>
-      {children}
-    </MotiView>
-  );
+  return <Animated.View style={style}>{children}</Animated.View>;
 }

@@ -3,7 +3,7 @@ import { Pressable } from 'react-native';
 
 import Icon, { type IconName } from './Icon';
 
-const BACKGROUND_CLASSES = { surface: 'bg-surface', raised: 'bg-raised', art: 'bg-scrim' };
+const BACKGROUND_CLASSES = { surface: 'bg-surface', art: 'bg-scrim' };
 
 type Props = {
   icon: IconName;

@@ -6,7 +6,7 @@ import RowContent, { getRowLabel, ROW_CLASSES, type RowContentProps } from './Ro
 
 type Props = RowContentProps & { onPress?: () => void; trailingIcon?: IconName };
 
-/** A row of a `Section`: a button when it has `onPress`, otherwise a fact. */
+/** A row of a `Section`: a button when it has `onPress`, otherwise read-only. */
 export default function Row({
   onPress,
   trailingIcon = 'chevron-forward',

@@ -2,6 +2,7 @@ import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { BACKGROUND_CLASSES, type Background } from './backgrounds';
 import SlidingIndicator from './SlidingIndicator';
 import Text from './Text';
 
@@ -10,10 +11,8 @@ type Props<Value extends string> = {
   options: { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
-  background?: 'surface' | 'background';
+  background?: Background;
 };
-
-const BACKGROUND_CLASSES = { surface: 'bg-surface', background: 'bg-background' };
 
 export default function SegmentedControl<Value extends string>({
   label,

@@ -2,8 +2,9 @@ import BottomSheet, {
   BottomSheetScrollView,
   useBottomSheetTimingConfigs,
 } from '@gorhom/bottom-sheet';
+import { StatusBar } from 'expo-status-bar';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, BackHandler, Pressable, View } from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocale } from '@/hooks/useLocale';
@@ -80,15 +81,19 @@ export default function Sheet({
       role="dialog"
       aria-label={title}
       aria-modal
+      accessibilityViewIsModal
+      // A flattened view would lose the escape handler.
+      collapsable={false}
       onAccessibilityEscape={onClose}
       className="absolute inset-0"
     >
+      <StatusBar style="light" />
       {backdrop ?? <View className="absolute inset-0 bg-black/60" />}
       <Pressable
         accessible={false}
         aria-hidden
         tabIndex={-1}
-        onPress={onClose}
+        onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
         className="absolute inset-0"
       />
       <SheetFooterContext value={footer}>

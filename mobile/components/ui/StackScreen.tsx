@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SCREEN_MARGIN } from '@/constants/theme';
+import { CARD_GAP, SCREEN_MARGIN } from '@/constants/theme';
 
 import BackButton from './BackButton';
 import Text from './Text';
@@ -14,9 +14,9 @@ type Props = {
   isScrollable?: boolean;
 };
 
-export function useStackListStyle(): { gap: number; padding: number; paddingBottom: number } {
+export function useStackListStyle(): ViewStyle {
   const insets = useSafeAreaInsets();
-  return { gap: 14, padding: SCREEN_MARGIN, paddingBottom: insets.bottom + SCREEN_MARGIN };
+  return { gap: CARD_GAP, padding: SCREEN_MARGIN, paddingBottom: insets.bottom + SCREEN_MARGIN };
 }
 
 export default function StackScreen({ title, children, isScrollable = true }: Props): ReactElement {

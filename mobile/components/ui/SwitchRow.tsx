@@ -20,11 +20,12 @@ export default function SwitchRow({ isOn, onChange, ...content }: Props): ReactE
     <View className={ROW_CLASSES}>
       <RowContent {...content} />
       <Switch
-        aria-label={content.label}
+        accessibilityLabel={content.label}
         value={isOn}
         onValueChange={changeValue}
         trackColor={{ false: colors.muted, true: colors.accent }}
         thumbColor={ART_COLORS.text}
+        style={{ alignSelf: 'center' }}
       />
     </View>
   );

@@ -3,9 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SCREEN_MARGIN } from '@/constants/theme';
-
-export const CARD_GAP = 14;
+import { CARD_GAP, SCREEN_MARGIN } from '@/constants/theme';
 
 /** Returns the `contentContainerStyle` that keeps a tab's list clear of the floating tab bar. */
 export function useTabListStyle(): ViewStyle {

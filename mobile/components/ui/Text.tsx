@@ -26,9 +26,10 @@ const TONE_CLASSES = {
   onArt: 'text-white',
 };
 
-export type TextTone = keyof typeof TONE_CLASSES;
-
-type Props = TextProps & { variant?: keyof typeof VARIANT_CLASSES; tone?: TextTone };
+type Props = TextProps & {
+  variant?: keyof typeof VARIANT_CLASSES;
+  tone?: keyof typeof TONE_CLASSES;
+};
 
 /** Large titles scale less than body text, so that one long word still fits a line. */
 const TITLE_MAX_FONT_SCALE = 1.35;

@@ -15,7 +15,7 @@ export default function DevLayout({ panel, children }: Props): ReactElement {
 
   return (
     <SafeAreaProvider>
-      <View style={[styles.fill, isWide && styles.desk]}>
+      <View style={[styles.fill, isWide && styles.wideLayout]}>
         <View style={isWide ? styles.phone : styles.fill}>{children}</View>
         {isWide ? (
           <View style={styles.sidePanel}>{panel}</View>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 /** Plain styles of its own, so that the panel shares nothing with the app's theme. */
 export const panelStyles = StyleSheet.create({
   fill: { flex: 1, backgroundColor: '#2B2F33' },
-  desk: { flexDirection: 'row', justifyContent: 'center', gap: 24, padding: 24 },
+  wideLayout: { flexDirection: 'row', justifyContent: 'center', gap: 24, padding: 24 },
   phone: { width: 390, maxHeight: 844, borderRadius: 28, overflow: 'hidden' },
   sidePanel: { flex: 1, maxWidth: 520 },
   drawer: { height: 260 },

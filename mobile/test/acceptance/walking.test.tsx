@@ -5,6 +5,7 @@ import { QUEST_ID } from '@/dev/scenarios/seeds';
 import { createTestServices } from '../createTestServices';
 import {
   getButton,
+  getTab,
   launchApp,
   openTab,
   pressControl,
@@ -28,7 +29,7 @@ describe('check 1: a fresh install with health access denied', () => {
 
   it('ends onboarding in the Library', async () => {
     await passOnboardingWithDenial();
-    expect(screen.getByRole('tab', { name: 'Library' })).toBeSelected();
+    expect(getTab('Library')).toBeSelected();
   });
 
   it('shows the empty state and the permission banner on Today', async () => {

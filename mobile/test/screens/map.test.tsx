@@ -2,11 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { getJourney } from '@/content/catalog';
+import { SCENARIOS } from '@/dev/scenarios';
 import { seedRoute } from '@/dev/scenarios/seeds';
 
 import {
   chooseMenuItem,
   getButton,
+  getTab,
   pressControl,
   queryButton,
   renderApp,
@@ -80,12 +82,12 @@ describe('links', () => {
   it('opens a run from a cold start, above Today', async () => {
     await renderApp('map');
     await pressControl('Back');
-    expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
+    expect(getTab('Today')).toBeSelected();
   });
 
   it('opens Today for a deleted run', async () => {
     await renderApp({ seed: seedRoute, path: 'runs/deleted' });
-    expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
+    expect(getTab('Today')).toBeSelected();
   });
 });
 
@@ -98,6 +100,15 @@ describe('progress animation', () => {
     await settleApp(1000);
     expect(endY).toBeLessThan(startY);
     expect(getAvatarY()).toBe(endY);
+  });
+
+  it('waits until a celebration no longer covers the map', async () => {
+    await renderApp({ ...SCENARIOS['stage-complete'], path: 'runs/:runId' });
+    const startY = getAvatarY();
+    await settleApp(1000);
+    expect(getAvatarY()).toBe(startY);
+    await pressControl('Keep walking');
+    expect(getAvatarY()).toBeLessThan(startY);
   });
 
   it('does not repeat a walk that was already seen', async () => {

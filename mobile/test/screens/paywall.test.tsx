@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { getButton, pressControl, renderApp, settleApp } from '../renderApp';
+import { getButton, getTab, pressControl, renderApp, settleApp } from '../renderApp';
 
 const isVoyager = (app) => app.store.getState().entitlement.voyager;
 
@@ -56,5 +56,5 @@ it('returns from the terms', async () => {
 it('returns to where the user was when closed', async () => {
   await renderApp('paywall');
   await pressControl('Close');
-  expect(screen.getByRole('tab', { name: 'Library' })).toBeSelected();
+  expect(getTab('Library')).toBeSelected();
 });

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { SCENARIOS } from '@/dev/scenarios';
 
+import { createTestServices } from '../createTestServices';
 import {
   chooseMenuItem,
   getButton,
@@ -112,6 +113,27 @@ describe('cloud sync', () => {
     fireEvent.changeText(screen.getByLabelText('Six-digit code'), code);
     await pressControl('Link this device');
     expect(getButton('Link another device')).toHaveAccessibleName(/walker@example.com/);
+  });
+
+  it('asks a restored phone to link before its earlier account can be deleted', async () => {
+    const { services } = await renderApp('sync');
+    const { clock, syncServer, backupFile } = services;
+    screen.unmount();
+    await renderApp(
+      { seed: () => {}, path: 'settings' },
+      {
+        services: createTestServices({
+          clock,
+          syncServer,
+          backupFile,
+          deviceToken: 'b'.repeat(64),
+        }),
+      },
+    );
+    await pressControl('Delete cloud data and account');
+    await chooseMenuItem('Delete account');
+    await chooseMenuItem('Link this device');
+    expect(screen.getByLabelText('Email address')).toBeOnTheScreen();
   });
 
   it('lets a lapsed user delete the cloud account', async () => {

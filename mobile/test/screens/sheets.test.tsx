@@ -5,6 +5,7 @@ import { getJourney } from '@/content/catalog';
 
 import {
   getButton,
+  getTab,
   pressBack,
   pressControl,
   queryButton,
@@ -57,7 +58,7 @@ describe('celebrations', () => {
   it('leads to the Library from "Start another", with no further sheet', async () => {
     await renderApp('quest-complete');
     await pressControl('Start another');
-    expect(screen.getByRole('tab', { name: 'Library' })).toBeSelected();
+    expect(getTab('Library')).toBeSelected();
   });
 
   it('leads to the stamp of a real route', async () => {
@@ -79,6 +80,6 @@ describe('a render error', () => {
     expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
     await pressControl('Try again');
     consoleError.mockRestore();
-    expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
+    expect(getTab('Today')).toBeSelected();
   });
 });

@@ -1,7 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { chooseMenuItem, getButton, pressControl, renderApp, settleApp } from '../renderApp';
+import {
+  chooseMenuItem,
+  getButton,
+  getTab,
+  pressControl,
+  renderApp,
+  settleApp,
+} from '../renderApp';
 
 it("shows today's steps and distance", async () => {
   await renderApp('today');
@@ -16,7 +23,7 @@ it('names the next sight and its distance on the card', async () => {
 it('leads from the empty state to the Library', async () => {
   await renderApp('today-empty');
   await pressControl('Browse the Library');
-  expect(screen.getByRole('tab', { name: 'Library' })).toBeSelected();
+  expect(getTab('Library')).toBeSelected();
 });
 
 it('opens the map from a card', async () => {

@@ -108,6 +108,9 @@ export const account: typeof english = {
     deleteAccountTitle: 'Vols esborrar el compte i les dades del núvol?',
     deleteAccountBody:
       'S’esborraran la còpia al núvol i la teva adreça, i els telèfons vinculats deixaran de sincronitzar-se. Cada telèfon conservarà el seu progrés.',
+    needsLinkTitle: 'Potser encara existeix el compte del teu telèfon anterior',
+    needsLinkBody:
+      'Vincula aquest telèfon amb l’adreça que hi vas fer servir i torna a esborrar el compte. Si no en vas vincular mai cap, esborra’l des d’aquell telèfon.',
     deleteAccountConfirm: 'Esborra el compte',
     accountDeleted: 'S’han esborrat el compte i les dades del núvol.',
   },

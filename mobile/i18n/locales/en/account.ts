@@ -106,6 +106,9 @@ export const account = {
     deleteAccountTitle: 'Delete your cloud data and account?',
     deleteAccountBody:
       'Your cloud copy and email address will be erased, and sync will stop on every linked phone. Each phone keeps its own progress.',
+    needsLinkTitle: 'Your previous phone’s account may remain',
+    needsLinkBody:
+      'Link this phone with the email address you used there, then delete again. If you never linked one, delete the account from that phone.',
     deleteAccountConfirm: 'Delete account',
     accountDeleted: 'Your cloud data and account have been deleted.',
   },

@@ -108,6 +108,9 @@ export const account: typeof english = {
     deleteAccountTitle: '¿Borrar tu cuenta y tus datos en la nube?',
     deleteAccountBody:
       'Se borrarán tu copia en la nube y tu dirección de correo, y los teléfonos vinculados dejarán de sincronizarse. Cada uno conservará su progreso.',
+    needsLinkTitle: 'Puede que siga existiendo la cuenta de tu teléfono anterior',
+    needsLinkBody:
+      'Vincula este teléfono con el correo que usaste allí y vuelve a borrarla. Si nunca vinculaste ninguno, bórrala desde aquel teléfono.',
     deleteAccountConfirm: 'Borrar la cuenta',
     accountDeleted: 'Se han borrado tu cuenta y tus datos en la nube.',
   },

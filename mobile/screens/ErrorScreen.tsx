@@ -6,7 +6,7 @@ import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import { useLocale } from '@/hooks/useLocale';
 
-export default function FaultScreen({ onRetry }: { onRetry: () => void }): ReactElement {
+export default function ErrorScreen({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useLocale();
   return (
     <ScrollView contentContainerClassName="grow justify-center px-5 py-16">

@@ -22,7 +22,7 @@ type Props = {
 };
 
 /** The scene's tiles and the walked path around the scroll position. */
-export default function MapGround({ journey, scale, walk, scrollRef }: Props): ReactElement {
+export default function MapBackground({ journey, scale, walk, scrollRef }: Props): ReactElement {
   const { sceneHeight } = journey;
   const [stepIndex, setStepIndex] = useState(Math.floor(walk.poses[0].y / DRAWN_AREA_STEP));
   const scrollOffset = useScrollOffset(scrollRef);

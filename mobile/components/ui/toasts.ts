@@ -1,0 +1,10 @@
+import { AccessibilityInfo, Platform } from 'react-native';
+import { toast } from 'sonner-native';
+
+export function showToast(message: string, kind: 'success' | 'error' = 'success'): void {
+  toast[kind](message);
+  // The toast is a live region, which only Android announces.
+  if (Platform.OS === 'ios') {
+    AccessibilityInfo.announceForAccessibility(message);
+  }
+}
