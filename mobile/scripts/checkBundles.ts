@@ -1,4 +1,4 @@
-/** Exports both phone bundles from the production entry, and fails if either contains tooling. */
+/** Exports both phone bundles from the production entry, and checks their size and contents. */
 import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -7,6 +7,7 @@ import { PROJECT_ROOT, runExpo } from './runExpo';
 
 const PLATFORMS = ['ios', 'android'];
 const TOOLING_PATH = /^\/?(mobile\/)?(dev|test|art|e2e|bench|scripts)\/|\.test\.tsx?$/;
+const MAX_BUNDLE_BYTES = 5_500_000;
 const LISTED_PACKAGE_COUNT = 8;
 // React Native ships the Hermes compiler for x64 Linux, but not for Arm.
 const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
@@ -39,8 +40,12 @@ function checkBundle(outputDirectory: string, platform: string): void {
   const bundleFile = path.join(directory, bundleName);
   const sourceMap: SourceMap = JSON.parse(readFileSync(`${bundleFile}.map`, 'utf8'));
   const format = HAS_HERMES_COMPILER ? 'Hermes bytecode' : 'minified JavaScript';
-  console.log(`${platform}: ${formatSize(statSync(bundleFile).size)} of ${format}`);
+  const byteCount = statSync(bundleFile).size;
+  console.log(`${platform}: ${formatSize(byteCount)} of ${format}`);
   printLargestPackages(sourceMap);
+  if (byteCount > MAX_BUNDLE_BYTES) {
+    throw new Error(`The ${platform} bundle has ${byteCount} bytes, over ${MAX_BUNDLE_BYTES}`);
+  }
 
   const appSources = sourceMap.sources.filter((source) => !source.includes('node_modules/'));
   if (!appSources.some((source) => /^\/?(mobile\/)?App\.tsx$/.test(source))) {

@@ -24,3 +24,6 @@ export type Services = {
   widget: WidgetService;
   sync: SyncServices;
 };
+
+/** The services whose libraries differ between iOS and Android. */
+export type PlatformServices = Pick<Services, 'health' | 'widget'>;

@@ -6,8 +6,7 @@ import { ExtensionStorage } from '@bacons/apple-targets';
 import { AppRegistry, AppState, Platform } from 'react-native';
 
 import { registerRefreshTriggers } from '@/services/background/registerRefreshTriggers';
-import { createAndroidWidgetService } from '@/services/widget/androidWidgetService';
-import { createIosWidgetService } from '@/services/widget/iosWidgetService';
+import { createPlatformServices } from '@/services/createPlatformServices';
 import type { WidgetTimeline } from '@/widgets/ios/widgetTimeline';
 import { REFERENCE_SIZES, type WidgetFamily } from '@/widgets/layout/widgetLayout';
 
@@ -85,10 +84,7 @@ export async function runAndroidTask(widgetAction: string, family: WidgetFamily,
 
 /** Starts the app as its entry does, without a React tree. */
 export async function launchHeadless(testServices: TestServices = createTestServices()) {
-  const { publishSnapshot } =
-    Platform.OS === 'ios'
-      ? createIosWidgetService()
-      : createAndroidWidgetService(testServices.getNow);
+  const { publishSnapshot } = createPlatformServices(testServices.getNow).widget;
   const device = await launchDevice({
     ...testServices,
     widget: { ...testServices.widget, publishSnapshot },
