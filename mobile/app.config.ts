@@ -8,10 +8,14 @@ import { ANDROID_WIDGET_NAMES, APP_GROUP_ID, APP_ID } from './constants/appIdent
 import { FONTS } from './constants/theme';
 import { LANGUAGES } from './domain/journey';
 import english from './locales/en.json';
+import { parseApiBaseUrl } from './plugins/parseApiBaseUrl';
 
 const BRAND_BACKGROUND = '#0F2A1E';
 const WIDGET_UPDATE_PERIOD_MS = 30 * 60 * 1000;
 const BUILD_NUMBER = Number(process.env.SENDA_BUILD_NUMBER ?? 1);
+/** Xcode and Gradle bundle the app with `expo export:embed`, in production mode for a release. */
+const IS_RELEASE_BUILD =
+  process.argv.includes('export:embed') && process.env.NODE_ENV === 'production';
 
 function describeAndroidWidget(
   family: keyof typeof ANDROID_WIDGET_NAMES,
@@ -46,11 +50,7 @@ const config: ExpoConfig = {
   locales: Object.fromEntries(
     LANGUAGES.map((language) => [language, `./locales/${language}.json`]),
   ),
-  extra: {
-    apiBaseUrl: process.env.SENDA_API_BASE_URL,
-    termsUrl: process.env.SENDA_TERMS_URL,
-    privacyUrl: process.env.SENDA_PRIVACY_URL,
-  },
+  extra: { apiBaseUrl: parseApiBaseUrl(process.env.SENDA_API_BASE_URL, IS_RELEASE_BUILD) },
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: String(BUILD_NUMBER),
