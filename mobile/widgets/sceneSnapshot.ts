@@ -13,6 +13,8 @@ export type SceneSnapshot = {
   journeyId: string;
   sceneHeight: number;
   avatar: PathPose;
+  /** Where a narrow crop is centred: on the avatar, or on the destination once it is reached. */
+  focusX: number;
   /** The walked path, from the avatar backwards. */
   trail: Point[];
   milestones: (Point & { isReached: boolean })[];
@@ -49,6 +51,7 @@ export function buildSceneSnapshot({ journey, stages }: Route, progress: Progres
     journeyId: journey.id,
     sceneHeight: journey.sceneHeight,
     avatar,
+    focusX: progress.isComplete ? progress.stage.landmark.x : avatar.x,
     trail: getTrail(journey, progress.pathFraction, avatar),
     milestones: nearbyStages.map(({ index, pathEnd }) => ({
       ...getCachedPoint(journey, pathEnd),

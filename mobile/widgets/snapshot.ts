@@ -47,8 +47,8 @@ export type WidgetSnapshot = {
   appearance: Appearance;
   /** The widget journey first. */
   journeys: JourneySnapshot[];
-  /** Shown when `journeys` is empty. */
-  empty: EmptySnapshot;
+  /** Null unless `journeys` is empty. */
+  empty: EmptySnapshot | null;
   /** Null while steps can be read. */
   accessBanner: { text: string; link: string } | null;
   /** The midnight after the last health read. From then on the widgets show `updatedText`. */
@@ -102,17 +102,14 @@ function buildJourneySnapshot(run: Run, language: Language, units: Units): Journ
   };
 }
 
-let emptyScene: SceneSnapshot | undefined;
-
 function buildEmptySnapshot(language: Language): EmptySnapshot {
   const { t } = getI18n(language);
   const route = getBaseRoute(getJourney(EMPTY_STATE_JOURNEY_ID));
-  emptyScene ??= buildSceneSnapshot(route, getProgress(route, 0));
   return {
     title: t('widget.emptyTitle'),
     action: t('widget.emptyAction'),
     link: LIBRARY_LINK,
-    scene: emptyScene,
+    scene: buildSceneSnapshot(route, getProgress(route, 0)),
   };
 }
 
@@ -122,13 +119,12 @@ export function buildWidgetSnapshot(state: AppState, now: Instant): WidgetSnapsh
   const { t } = getI18n(language);
   const readAt = state.lastReadAt ?? now;
   const needsAccess = state.healthStatus !== null && state.healthStatus !== 'granted';
+  const runs = selectWidgetRuns(state).slice(0, MAX_JOURNEY_COUNT);
 
   return {
     appearance,
-    journeys: selectWidgetRuns(state)
-      .slice(0, MAX_JOURNEY_COUNT)
-      .map((run) => buildJourneySnapshot(run, language, units)),
-    empty: buildEmptySnapshot(language),
+    journeys: runs.map((run) => buildJourneySnapshot(run, language, units)),
+    empty: runs.length === 0 ? buildEmptySnapshot(language) : null,
     accessBanner: needsAccess ? { text: t('widget.allowAccess'), link: TODAY_LINK } : null,
     staleAt: startOfDay(addDays(readAt, 1)).getTime(),
     updatedText: t('widget.updated', {

@@ -13,6 +13,7 @@ import {
   createWidgetStates,
 } from '@/dev/widgetGallery/widgetStates';
 import { LANGUAGES, type Rect } from '@/domain/journey';
+import { SCENE_WIDTH } from '@/domain/sceneLayout';
 import type { AppState } from '@/stores/appState';
 
 import { buildWidgetSnapshot } from '../snapshot';
@@ -77,6 +78,7 @@ describe.each(JOURNEYS)('$id', ({ id }) => {
   const startedRun = { ...createSampleRun(id, 0, 0), extended: true };
   const runs = getRunRoute(startedRun)
     .stages.flatMap(({ startM, endM }) => [startM, (startM + endM) / 2, endM - 1])
+    .concat(getRunRoute(startedRun).totalM)
     .map((progressM) => ({ ...startedRun, progressM }));
   const layouts = runs.flatMap((run) =>
     buildLayouts({ runs: [run] }, [...SIZES, ...RESIZED_SIZES]),
@@ -100,6 +102,17 @@ describe.each(JOURNEYS)('$id', ({ id }) => {
     });
 
     expect(faultyLayouts.map(({ size, scenes }) => [size, scenes[0].walkerFrame])).toEqual([]);
+  });
+
+  test('the small widget of a finished journey shows its destination', () => {
+    const run = createSampleRun(id, 1, 0);
+    const { landmark } = getRunRoute(run).stages.at(-1)!;
+
+    const [{ scenes, size }] = buildLayouts({ runs: [run] }, [REFERENCE_SIZES.small]);
+
+    const { x, width } = scenes[0].tiles[0].frame;
+    const landmarkX = x + (landmark.x / SCENE_WIDTH) * width;
+    expect(Math.abs(landmarkX - size.width / 2)).toBeLessThan(size.width / 2);
   });
 
   test.each(LANGUAGES)('no text is truncated in %s', (deviceLanguage) => {

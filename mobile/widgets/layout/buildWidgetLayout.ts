@@ -18,12 +18,12 @@ export function buildWidgetLayout(
   size: Size,
   isStale: boolean,
 ): WidgetLayout {
-  const { journeys, accessBanner } = snapshot;
+  const { journeys, empty, accessBanner } = snapshot;
   const notices = { accessBanner, staleText: isStale ? snapshot.updatedText : null };
   // A light background would show as a fringe around a poster's rounded corners.
   const poster = { size, background: OVER_ART.scrim };
-  if (journeys.length === 0) {
-    return { ...poster, ...createEmptyPoster(snapshot.empty, size, notices) };
+  if (empty) {
+    return { ...poster, ...createEmptyPoster(empty, size, notices) };
   }
   if (size.width < MIN_MEDIUM_WIDTH) {
     return { ...poster, ...createSmallPoster(journeys[0], size, notices) };

@@ -34,7 +34,7 @@ export function createScrim({ width, height }: Size, textHeight: number): FillLa
       { offset: fadeEnd * 0.3, opacity: MIN_SCRIM_OPACITY * 0.14 },
       { offset: fadeEnd * 0.7, opacity: MIN_SCRIM_OPACITY * 0.68 },
       { offset: fadeEnd, opacity: MIN_SCRIM_OPACITY },
-      { offset: 1, opacity: 0.84 },
+      { offset: 1, opacity: 0.72 },
     ],
   };
 }

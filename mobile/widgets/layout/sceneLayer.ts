@@ -7,6 +7,8 @@ import type { SceneLayer } from './widgetLayout';
 
 /** Points per scene unit. A frame wider than the scene scales it up. */
 const MIN_SCALE = 0.86;
+/** The least distance from the avatar's centre to a side of the crop, in scene units. */
+const MIN_AVATAR_INSET = 30;
 
 type SceneOptions = {
   cornerRadius: number;
@@ -20,12 +22,14 @@ export function createSceneLayer(
   frame: Rect,
   { cornerRadius, avatarY }: SceneOptions,
 ): SceneLayer {
-  const { journeyId, sceneHeight, avatar } = scene;
+  const { journeyId, sceneHeight, avatar, focusX } = scene;
   const scale = Math.max(frame.width / SCENE_WIDTH, frame.height / sceneHeight, MIN_SCALE);
   const cropSize = { width: frame.width / scale, height: frame.height / scale };
   const headroom = Math.max(avatarY / scale, AVATAR_SIZE.height + 4);
   const depth = Math.min(cropSize.height - headroom, MAX_DEPTH_BELOW_AVATAR);
-  const center = { x: avatar.x, y: avatar.y + depth - cropSize.height / 2 };
+  const maxShift = cropSize.width / 2 - MIN_AVATAR_INSET;
+  const shift = Math.min(Math.max(focusX - avatar.x, -maxShift), maxShift);
+  const center = { x: avatar.x + shift, y: avatar.y + depth - cropSize.height / 2 };
   const crop = getCrop(center, cropSize, sceneHeight);
 
   const projectPoint = ({ x, y }: Point): Point => ({
