@@ -21,6 +21,8 @@ function createProject(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/$1',
+      // Metro adds the density suffix itself.
+      '^(.*/tile-\\d+)\\.webp$': '$1@3x.webp',
       // Metro uses these sources. The CommonJS build captures whole modules in its worklets.
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
     },

@@ -43,7 +43,7 @@ describe.each(Object.values(journeys))('map of $id', (journey) => {
   });
 
   test('every image file exists', () => {
-    const names = ['cover', 'hero', ...tiles.map(({ index }) => `tile-${index}`)];
+    const names = ['cover', 'hero', ...tiles.map(({ index }) => `tile-${index}@3x`)];
     const filePaths = names.map((name) =>
       path.join(ASSETS_DIRECTORY, 'journeys', id, `${name}.webp`),
     );

@@ -51,7 +51,7 @@ function renderPng(svg: string): Buffer {
 }
 
 async function drawTile({ journeyId, index, frame }: TileLayer): Promise<string> {
-  const file = path.join(PROJECT_ROOT, `assets/journeys/${journeyId}/tile-${index}.webp`);
+  const file = path.join(PROJECT_ROOT, `assets/journeys/${journeyId}/tile-${index}@3x.webp`);
   const png = await sharp(file).png().toBuffer();
   return `<image ${formatRect(frame)} href="data:image/png;base64,${png.toString('base64')}"/>`;
 }

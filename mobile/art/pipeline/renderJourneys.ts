@@ -40,7 +40,12 @@ export async function renderJourney(journeyId: string): Promise<number> {
       COVER_QUALITY,
     ),
     ...getTiles(sceneFrame, map.sceneHeight).map(({ index, frame }) =>
-      writeImage(`tile-${index}`, extractFrame(sceneImage, frame, PIXELS_PER_UNIT), TILE_QUALITY),
+      // Without the density suffix, Android would enlarge a tile again when a widget decodes it.
+      writeImage(
+        `tile-${index}@${PIXELS_PER_UNIT}x`,
+        extractFrame(sceneImage, frame, PIXELS_PER_UNIT),
+        TILE_QUALITY,
+      ),
     ),
   ]);
   return byteCounts.reduce((total, byteCount) => total + byteCount);

@@ -1,9 +1,9 @@
 import { journeyImages } from '@/assets/journeys';
+import Picture from '@/components/ui/Picture';
 import type { ColorScheme } from '@/constants/theme';
 import type { Point, Rect, Size } from '@/domain/journey';
 import { WIDGET_CORNER_RADIUS, type WidgetLayout } from '@/widgets/layout/widgetLayout';
 import { buildOverlaySvg } from '@/widgets/overlaySvg';
-import { Image } from 'expo-image';
 import { type JSX, useId } from 'react';
 import { Text, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
@@ -37,7 +37,7 @@ export default function WidgetPreview({ layout, scheme }: Props): JSX.Element {
           style={[getFrameStyle(frame), { borderRadius: cornerRadius, overflow: 'hidden' }]}
         >
           {tiles.map((tile) => (
-            <Image
+            <Picture
               key={tile.index}
               alt=""
               source={journeyImages[tile.journeyId].tiles[tile.index]}
