@@ -7,11 +7,14 @@ test.use({ viewport: { width: 320, height: 568 }, reducedMotion: 'reduce' });
 /** Runs in the page. Returns each word that is split over two lines or cut off at the side. */
 function findClippedWords() {
   const clippedWords: string[] = [];
-  const textNodes = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  const textNodes = document.createTreeWalker(
+    document.getElementById('root')!,
+    NodeFilter.SHOW_TEXT,
+  );
   while (textNodes.nextNode()) {
     const node = textNodes.currentNode;
     const element = node.parentElement!;
-    if (element.closest('script, noscript, [aria-hidden=true]')) {
+    if (element.closest('[aria-hidden=true]')) {
       continue;
     }
     const right = Math.min(element.closest('div')!.getBoundingClientRect().right, innerWidth);

@@ -7,12 +7,16 @@ test.use({ hasTouch: true });
 test('swiping a card reveals Pause', async ({ page, context }) => {
   await openScenario(page, 'today');
   const devTools = await context.newCDPSession(page);
-  await devTools.send('Input.synthesizeScrollGesture', {
-    gestureSourceType: 'touch',
-    x: 340,
-    y: 300,
-    xDistance: -200,
-  });
+  const sendTouch = (type, xValues) =>
+    devTools.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: xValues.map((x) => ({ x, y: 300 })),
+    });
+  await sendTouch('touchStart', [340]);
+  for (let x = 330; x >= 140; x -= 10) {
+    await sendTouch('touchMove', [x]);
+  }
+  await sendTouch('touchEnd', []);
 
   await page.getByText('Pause', { exact: true }).tap();
 
