@@ -41,8 +41,8 @@ export default defineConfig({
   ],
   webServer: [
     {
-      command: `expo start dev --port ${APP_PORT}`,
-      env: { CI: '1', EXPO_OFFLINE: '1', EXPO_PUBLIC_API_PORT: String(API_PORT) },
+      command: `npm run dev -- --port ${APP_PORT}`,
+      env: { CI: '1', EXPO_PUBLIC_API_PORT: String(API_PORT) },
       port: APP_PORT,
     },
     {

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import Entrance from '@/components/ui/Entrance';
 import Picture from '@/components/ui/Picture';
 import Text from '@/components/ui/Text';
-import { useScreenSize } from '@/hooks/useScreenSize';
+import { useIsLargeText, useScreenSize } from '@/hooks/useScreenSize';
 
 /** The height that the text and the buttons below the picture need at the default text size. */
 const RESERVED_HEIGHT = 380;
@@ -14,13 +14,17 @@ type Props = { image: number; title: string; body: string; isCurrent: boolean };
 
 export default function OnboardingCard({ image, title, body, isCurrent }: Props): ReactElement {
   const { width, height } = useScreenSize();
+  const pictureHeight = useIsLargeText()
+    ? MIN_PICTURE_HEIGHT
+    : Math.max(height - RESERVED_HEIGHT, MIN_PICTURE_HEIGHT);
   return (
     <View aria-hidden={!isCurrent} collapsable={false} style={{ width }}>
       <ScrollView tabIndex={isCurrent ? 0 : -1}>
         <View className="overflow-hidden rounded-b-[40px]">
           <Picture
             source={image}
-            style={{ height: Math.max(height - RESERVED_HEIGHT, MIN_PICTURE_HEIGHT) }}
+            contentPosition={{ top: '62%' }}
+            style={{ height: pictureHeight }}
           />
         </View>
         <Entrance index={1}>

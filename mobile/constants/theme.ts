@@ -39,6 +39,7 @@ export const ART_COLORS = {
   marker: '#FFFFFF',
   markerEdge: '#1D3B2C',
   sight: '#FFD166',
+  halo: '#FFF8E1',
 } as const;
 
 /** Each name is both the font's file name and its PostScript name, so both platforms resolve it. */

@@ -50,6 +50,8 @@ export async function performSteps(scenarioName: string, steps: ScenarioStep[]):
   for (const step of steps) {
     if (typeof step === 'string') {
       (await waitForControl(step)).click();
+    } else if ('scrollTo' in step) {
+      (await waitForControl(step.scrollTo)).scrollIntoView({ block: 'center' });
     } else {
       fillInput(await waitForControl(step.field), step.value);
     }

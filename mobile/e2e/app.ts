@@ -5,8 +5,7 @@ import { SCENARIOS } from '@/dev/scenarios';
 /** Wide enough for the dev panel to stand beside the app. */
 export const DESKTOP_VIEWPORT = { width: 1000, height: 900 };
 
-/** The render error scenario is left out: Expo's error overlay covers it in a dev build. */
-export const SCENARIO_NAMES = Object.keys(SCENARIOS).filter((name) => name !== 'render-error');
+export const SCENARIO_NAMES = Object.keys(SCENARIOS);
 
 /** Opens a scenario without the panel, and waits for its steps. */
 export async function openScenario(page: Page, name: string, language = 'en') {

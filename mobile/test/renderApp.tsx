@@ -157,7 +157,9 @@ export async function renderApp(nameOrScenario: string | Scenario, options: Rend
 
   for (const step of scenario.getSteps?.(getI18n(language).t, language) ?? []) {
     if (typeof step !== 'string') {
-      fireEvent.changeText(screen.getByLabelText(step.field), step.value);
+      if ('field' in step) {
+        fireEvent.changeText(screen.getByLabelText(step.field), step.value);
+      }
     } else if (iosMenu) {
       await chooseMenuItem(step);
     } else {

@@ -31,7 +31,7 @@ export default function CoinSlot({ coin, width }: Props): ReactElement {
       style={{ width }}
     >
       <CoinFace coin={coin} isEarned={isEarned} size={Math.min(width, MAX_COIN_SIZE)} />
-      <Text variant="smallBold" className="mt-1 text-center">
+      <Text variant="smallBold" className="mt-1 grow text-center">
         {name}
       </Text>
       <Text variant="small" tone="muted" className="text-center">

@@ -6,6 +6,7 @@ import { coinImages } from '@/assets/coins';
 import { stampImages } from '@/assets/stamps';
 import JourneyHero from '@/components/JourneyHero';
 import Badge from '@/components/ui/Badge';
+import CaptionRow from '@/components/ui/CaptionRow';
 import Picture from '@/components/ui/Picture';
 import Text from '@/components/ui/Text';
 import { getRunRoute } from '@/content/catalog';
@@ -13,6 +14,8 @@ import type { Journey } from '@/domain/journey';
 import { getEndedAt, type Run } from '@/domain/run';
 import { useLocale } from '@/hooks/useLocale';
 import { useRunText } from '@/hooks/useRunText';
+
+const AWARD_SIZE = 104;
 
 /** Returns the stamp of a real route, or the coin that a quest awards in the run's mode. */
 function getAwardImage(journey: Journey, run: Run): number {
@@ -47,23 +50,18 @@ export default function JournalEntry({ run }: { run: Run }): ReactElement {
       onPress={() => navigation.navigate('JourneyMap', { runId: run.id })}
       className="overflow-hidden rounded-card bg-surface active:opacity-70"
     >
-      <JourneyHero journeyId={journey.id} aspectRatio={350 / 160} />
-      <View className="flex-row gap-2 p-4 pt-3">
-        <View className="flex-1 gap-0.5">
-          <Text variant="heading">{title}</Text>
-          <Text variant="caption" tone="muted">
-            {dates}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {[distance, ...modeLabels].join(' · ')}
-          </Text>
-        </View>
-        {isCompleted && (
+      <JourneyHero journeyId={journey.id} aspectRatio={350 / 170} />
+      {isCompleted && (
+        <View className="-mb-4 mr-3 self-end" style={{ marginTop: 16 - AWARD_SIZE }}>
           <Picture
             source={getAwardImage(journey, run)}
-            style={{ width: 100, height: 100, marginTop: -48, transform: [{ rotate: '5deg' }] }}
+            style={{ width: AWARD_SIZE, height: AWARD_SIZE, transform: [{ rotate: '5deg' }] }}
           />
-        )}
+        </View>
+      )}
+      <View className="gap-0.5 p-4">
+        <Text variant="heading">{title}</Text>
+        <CaptionRow label={dates} value={[distance, ...modeLabels].join(' · ')} />
       </View>
       <View className="absolute inset-x-3 top-3 flex-row">
         <Badge icon={isCompleted ? 'checkmark' : 'flag'} label={status} />

@@ -62,7 +62,7 @@ export default function JourneyTile({ journey, width }: Props): ReactElement {
       <View className="gap-0.5 p-3 pb-4">
         <Text variant="subheading">{journey.title[language]}</Text>
         <Text variant="caption" tone="muted">
-          {facts.join(' · ')}
+          {facts.map((fact) => fact.replace(' ', '\u00a0')).join(' · ')}
         </Text>
       </View>
       {badge && (

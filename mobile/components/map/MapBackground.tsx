@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type Animated from 'react-native-reanimated';
-import { useAnimatedReaction, useScrollOffset, type AnimatedRef } from 'react-native-reanimated';
+import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import SceneTiles from '@/components/scene/SceneTiles';
@@ -18,14 +17,14 @@ type Props = {
   journey: Journey;
   scale: number;
   walk: Walk;
-  scrollRef: AnimatedRef<Animated.ScrollView>;
+  scrollOffset: SharedValue<number>;
 };
 
 /** The scene's tiles and the walked path around the scroll position. */
-export default function MapBackground({ journey, scale, walk, scrollRef }: Props): ReactElement {
+export default function MapBackground({ journey, scale, walk, scrollOffset }: Props): ReactElement {
   const { sceneHeight } = journey;
   const [stepIndex, setStepIndex] = useState(Math.floor(walk.poses[0].y / DRAWN_AREA_STEP));
-  const scrollOffset = useScrollOffset(scrollRef);
+
   useAnimatedReaction(
     () => Math.ceil(scrollOffset.get() / scale / DRAWN_AREA_STEP),
     (index, previousIndex) => {

@@ -1,6 +1,12 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { scrollTo, useAnimatedReaction, useAnimatedRef } from 'react-native-reanimated';
+import Animated, {
+  scrollTo,
+  useAnimatedReaction,
+  useAnimatedRef,
+  useAnimatedScrollHandler,
+  useSharedValue,
+} from 'react-native-reanimated';
 
 import Avatar from '@/components/scene/Avatar';
 import { getRunRoute } from '@/content/catalog';
@@ -31,6 +37,10 @@ export default function MapScene({ run, fromM, toM }: Props): ReactElement {
   );
 
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const scrollOffset = useSharedValue(0);
+  const trackScroll = useAnimatedScrollHandler(({ contentOffset }) =>
+    scrollOffset.set(contentOffset.y),
+  );
   const [viewportHeight, setViewportHeight] = useState(0);
   const { pose } = walk;
   const maxOffset = journey.sceneHeight * scale - viewportHeight;
@@ -47,19 +57,20 @@ export default function MapScene({ run, fromM, toM }: Props): ReactElement {
   return (
     <Animated.ScrollView
       ref={scrollRef}
+      onScroll={trackScroll}
       bounces={false}
       overScrollMode="never"
       showsVerticalScrollIndicator={false}
       onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
     >
       <View style={{ height: journey.sceneHeight * scale }}>
-        <MapBackground journey={journey} scale={scale} walk={walk} scrollRef={scrollRef} />
+        <MapBackground journey={journey} scale={scale} walk={walk} scrollOffset={scrollOffset} />
         {route.stages.map((stage) => (
           <Fragment key={stage.id}>
             {getSightsBetween(route, stage.startM, Math.min(stage.endM, toM)).map((sight) => (
               <SightMarker key={sight.id} sight={sight} {...markerProps} />
             ))}
-            <MilestoneMarker stage={stage} {...markerProps} />
+            <MilestoneMarker stage={stage} scrollOffset={scrollOffset} {...markerProps} />
           </Fragment>
         ))}
         <Avatar walk={walk} scale={scale} />

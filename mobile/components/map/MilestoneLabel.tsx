@@ -1,5 +1,12 @@
 import type { ReactElement } from 'react';
-import { Pressable, Text, View } from 'react-native';
+import { Pressable, Text, type ViewStyle } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getFrameStyle } from '@/components/scene/SceneTiles';
 import { ART_COLORS, FONTS } from '@/constants/theme';
@@ -8,23 +15,45 @@ import { getLabelFrame, LABEL } from '@/domain/sceneLayout';
 
 const MAX_SIZE = { width: LABEL.maxWidth, height: 2 * (LABEL.lineHeight + LABEL.paddingY) };
 
-const ALIGNMENT_CLASSES: Record<LabelSide, string> = {
-  left: 'items-end justify-center',
-  right: 'items-start justify-center',
-  below: 'items-center',
+/** From the top safe area to just below the map's floating header. */
+const HEADER_HEIGHT = 72;
+
+const ALIGNMENTS: Record<LabelSide, ViewStyle> = {
+  left: { alignItems: 'flex-end', justifyContent: 'center' },
+  right: { alignItems: 'flex-start', justifyContent: 'center' },
+  below: { alignItems: 'center' },
 };
 
-type Props = { text: string; point: Point; side: LabelSide; scale: number; onPress: () => void };
+type Props = {
+  text: string;
+  point: Point;
+  side: LabelSide;
+  scale: number;
+  scrollOffset: SharedValue<number>;
+  onPress: () => void;
+};
 
 /** Part of the map, so it scales with the scene. The stage list has the same names at any size. */
-export default function MilestoneLabel({ text, point, side, scale, onPress }: Props): ReactElement {
+export default function MilestoneLabel({
+  text,
+  point,
+  side,
+  scale,
+  scrollOffset,
+  onPress,
+}: Props): ReactElement {
+  const headerBottom = useSafeAreaInsets().top + HEADER_HEIGHT;
+  const isUnderHeader = useDerivedValue(() => point.y * scale - scrollOffset.get() < headerBottom);
+  const visibility = useAnimatedStyle(() => ({ opacity: withTiming(isUnderHeader.get() ? 0 : 1) }));
+
   return (
-    <View
+    <Animated.View
       aria-hidden
-      className={ALIGNMENT_CLASSES[side]}
+      pointerEvents="box-none"
       style={[
         getFrameStyle(getLabelFrame(point, side, MAX_SIZE), scale),
-        { pointerEvents: 'box-none' },
+        ALIGNMENTS[side],
+        visibility,
       ]}
     >
       <Pressable
@@ -50,6 +79,6 @@ export default function MilestoneLabel({ text, point, side, scale, onPress }: Pr
           {text}
         </Text>
       </Pressable>
-    </View>
+    </Animated.View>
   );
 }

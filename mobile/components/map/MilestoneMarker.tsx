@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 
 import Icon from '@/components/ui/Icon';
 import { ART_COLORS } from '@/constants/theme';
@@ -16,9 +17,21 @@ import MarkerButton from './MarkerButton';
 import MilestoneLabel from './MilestoneLabel';
 import PassedReveal from './PassedReveal';
 
-type Props = { run: Run; stage: RouteStage; scale: number; walk: Walk };
+type Props = {
+  run: Run;
+  stage: RouteStage;
+  scale: number;
+  walk: Walk;
+  scrollOffset: SharedValue<number>;
+};
 
-export default function MilestoneMarker({ run, stage, scale, walk }: Props): ReactElement {
+export default function MilestoneMarker({
+  run,
+  stage,
+  scale,
+  walk,
+  scrollOffset,
+}: Props): ReactElement {
   const { language } = useLocale();
   const { openSheet } = useSheets();
   const label = useStageLabel(run, stage);
@@ -31,6 +44,7 @@ export default function MilestoneMarker({ run, stage, scale, walk }: Props): Rea
         text={stage.name[language]}
         point={point}
         side={stage.labelSide}
+        scrollOffset={scrollOffset}
         scale={scale}
         onPress={openMilestone}
       />

@@ -65,7 +65,11 @@ export default function PaywallSheet({
         />
       }
       art={
-        <Picture source={illustrations.voyager} style={{ width: '100%', aspectRatio: 390 / 170 }} />
+        <Picture
+          source={illustrations.voyager}
+          contentPosition={{ top: '70%' }}
+          style={{ width: '100%', aspectRatio: 390 / 190 }}
+        />
       }
       eyebrow={t('paywall.subtitle')}
       title={t('paywall.title')}

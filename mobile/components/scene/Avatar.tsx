@@ -5,6 +5,7 @@ import { WALKER_LAYERS } from '@/constants/walker';
 import { AVATAR_SIZE } from '@/domain/sceneLayout';
 import type { Walk } from '@/hooks/useWalk';
 
+import AvatarHalo from './AvatarHalo';
 import AvatarLayer from './AvatarLayer';
 
 type Props = { walk: Walk; scale: number };
@@ -29,6 +30,7 @@ export default function Avatar({ walk, scale }: Props): ReactElement {
       testID="avatar"
       style={[{ position: 'absolute', width, height, pointerEvents: 'none' }, position]}
     >
+      <AvatarHalo avatarWidth={width} avatarHeight={height} />
       {WALKER_LAYERS.map((layer, index) => (
         <AvatarLayer key={index} layer={layer} stride={stride} width={width} />
       ))}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import JourneyHero from '@/components/JourneyHero';
@@ -7,14 +7,19 @@ import Picture from '@/components/ui/Picture';
 
 const AWARD_SIZES = [132, 116, 92, 72];
 
-type Props = { journeyId: string; awardImages: number[] };
+type Props = {
+  journeyId: string;
+  /** Replaces the picture of the base route's destination. */
+  scene?: ReactNode;
+  awardImages: number[];
+};
 
 /** The journey's destination, with the coins or the stamp earned appearing slowly over its edge. */
-export default function AwardArt({ journeyId, awardImages }: Props): ReactElement {
+export default function AwardArt({ journeyId, scene, awardImages }: Props): ReactElement {
   const size = AWARD_SIZES[awardImages.length - 1];
   return (
     <View>
-      <JourneyHero journeyId={journeyId} aspectRatio={390 / 230} />
+      {scene ?? <JourneyHero journeyId={journeyId} aspectRatio={390 / 230} />}
       {awardImages.length > 0 && (
         <View className="-mb-4 flex-row justify-center" style={{ marginTop: -size * 0.6 }}>
           {awardImages.map((image, index) => (

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { coinImages } from '@/assets/coins';
 import { stampImages } from '@/assets/stamps';
 import HeroModeButton from '@/components/HeroModeButton';
+import LandmarkScene from '@/components/scene/LandmarkScene';
 import Button from '@/components/ui/Button';
 import Sheet from '@/components/ui/Sheet';
 import Text from '@/components/ui/Text';
@@ -23,6 +24,7 @@ export default function JourneyCompleteSheet({ run, coinIds, onClose }: Props): 
   const { openLibrary, openCollection } = useDestinations();
   const { t, language, formatter } = useLocale();
   const { journey, stages, totalM } = getRunRoute(run);
+  const lastStage = stages[stages.length - 1];
   const isQuest = journey.kind === 'fantasy';
   const coins = journey.coins.filter(({ id }) => coinIds.includes(id));
   const endingTitle = (run.extended && journey.extendedEndingTitle) || journey.endingTitle;
@@ -51,6 +53,11 @@ export default function JourneyCompleteSheet({ run, coinIds, onClose }: Props): 
       art={
         <AwardArt
           journeyId={journey.id}
+          scene={
+            run.extended ? (
+              <LandmarkScene journey={journey} center={lastStage.landmark} />
+            ) : undefined
+          }
           awardImages={isQuest ? coins.map(({ id }) => coinImages[id]) : [stampImages[journey.id]]}
         />
       }
@@ -85,7 +92,7 @@ export default function JourneyCompleteSheet({ run, coinIds, onClose }: Props): 
           </Text>
         ))}
       </View>
-      <Text variant="story">{stages[stages.length - 1].story[language]}</Text>
+      <Text variant="story">{lastStage.story[language]}</Text>
     </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import RunScene from '@/components/scene/RunScene';
 import StageProgressBar from '@/components/StageProgressBar';
 import Badge from '@/components/ui/Badge';
 import Button from '@/components/ui/Button';
+import CaptionRow from '@/components/ui/CaptionRow';
 import Text from '@/components/ui/Text';
 import { SCREEN_MARGIN } from '@/constants/theme';
 import { getRunRoute } from '@/content/catalog';
@@ -14,8 +15,6 @@ import { useLocale } from '@/hooks/useLocale';
 import { useRunActions } from '@/hooks/useRunActions';
 import { useRunText } from '@/hooks/useRunText';
 import { useScreenSize } from '@/hooks/useScreenSize';
-
-import CaptionRow from './CaptionRow';
 
 /** The scene's share of the screen height. A single card has room to show more of it. */
 const SCENE_HEIGHT_FRACTIONS = { single: 0.42, multiple: 0.21 };
@@ -33,7 +32,7 @@ export default function RunCard({ run, isOnlyCard, onPress }: Props): ReactEleme
   const isPaused = run.state === 'paused';
   const toggleItem = getToggleItem(run);
   const swipeItems = [toggleItem, getAbandonItem(run)];
-  const next = waypoint?.kind === 'sight' &&
+  const next = waypoint &&
     !isPaused && {
       label: t('run.next', { name: waypoint.name[language] }),
       value: formatter.formatRemainingDistance(waypoint.remainingM),

@@ -51,7 +51,7 @@ export default function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      className={`flex-row items-center justify-center gap-2 active:opacity-70 ${container} ${SIZES[size].container} ${isDisabled ? 'opacity-50' : ''} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 active:opacity-70 ${container} ${SIZES[size].container} ${isDisabled ? 'opacity-50' : ''} ${className}`}
     >
       {isBusy && <ActivityIndicator color={colors[tone]} aria-hidden />}
       {icon && !isBusy && <Icon name={icon} size={17} tone={tone} />}

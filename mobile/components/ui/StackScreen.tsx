@@ -16,7 +16,12 @@ type Props = {
 
 export function useStackListStyle(): ViewStyle {
   const insets = useSafeAreaInsets();
-  return { gap: CARD_GAP, padding: SCREEN_MARGIN, paddingBottom: insets.bottom + SCREEN_MARGIN };
+  return {
+    gap: CARD_GAP,
+    paddingTop: 6,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: insets.bottom + SCREEN_MARGIN,
+  };
 }
 
 export default function StackScreen({ title, children, isScrollable = true }: Props): ReactElement {
@@ -24,7 +29,7 @@ export default function StackScreen({ title, children, isScrollable = true }: Pr
   const listStyle = useStackListStyle();
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
-      <View className="flex-row items-center gap-3 px-5 pb-1 pt-3">
+      <View className="flex-row items-center gap-3 px-5 py-3">
         <BackButton />
         <Text
           variant={title.length > 16 ? 'heading' : 'title'}

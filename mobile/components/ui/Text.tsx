@@ -26,13 +26,18 @@ const TONE_CLASSES = {
   onArt: 'text-white',
 };
 
-type Props = TextProps & {
-  variant?: keyof typeof VARIANT_CLASSES;
-  tone?: keyof typeof TONE_CLASSES;
-};
+type Variant = keyof typeof VARIANT_CLASSES;
+type Props = TextProps & { variant?: Variant; tone?: keyof typeof TONE_CLASSES };
 
-/** Large titles scale less than body text, so that one long word still fits a line. */
-const TITLE_MAX_FONT_SCALE = 1.35;
+const MAX_FONT_SCALE = 2;
+
+/** Titles scale less than body text, so that one long word still fits a line. */
+const TITLE_MAX_FONT_SCALES: Partial<Record<Variant, number>> = {
+  display: 1.35,
+  title: 1.35,
+  heading: 1.6,
+  subheading: 1.8,
+};
 
 export default function Text({
   variant = 'body',
@@ -40,11 +45,10 @@ export default function Text({
   className = '',
   ...props
 }: Props): ReactElement {
-  const isTitle = variant === 'display' || variant === 'title';
   return (
     <NativeText
       className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
-      maxFontSizeMultiplier={isTitle ? TITLE_MAX_FONT_SCALE : 2}
+      maxFontSizeMultiplier={TITLE_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...props}
     />
   );

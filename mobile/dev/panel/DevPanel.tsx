@@ -20,7 +20,7 @@ export default function DevPanel({ session, onOpenScenario }: Props): ReactEleme
     void store.actions.refresh('foreground');
   };
 
-  const stepLabels = scenario?.steps.map((step) => (typeof step === 'string' ? step : step.field));
+  const stepLabels = scenario?.steps.filter((step) => typeof step === 'string');
 
   return (
     <ScrollView testID="dev-panel" contentContainerStyle={styles.content}>

@@ -5,8 +5,8 @@ import type { TFunction } from 'i18next';
 
 import type { Seeder } from './seeder';
 
-/** A control to press, by the start of its accessible name, or a field to fill. */
-export type ScenarioStep = string | { field: string; value: string };
+/** A control to press, a field to fill or a control to scroll to, by the start of its name. */
+export type ScenarioStep = string | { field: string; value: string } | { scrollTo: string };
 
 export type Scenario = {
   /** Builds the stored state through the store's own actions. */

@@ -1,5 +1,6 @@
 import { getCoin, getJourney } from '@/content/catalog';
 import type { PurchaseOutcome } from '@/services/billing/billingService';
+import type { TestServices } from '@/test/createTestServices';
 import type { FakeSyncServer } from '@/test/fakes/fakeSyncServer';
 
 import type { Scenario } from './scenario';
@@ -34,11 +35,14 @@ function createPurchaseScenario(
   };
 }
 
-function createSyncScenario(configureServer: (server: FakeSyncServer) => void): Scenario {
+function createSyncScenario(
+  configureServer: (server: FakeSyncServer, services: TestServices) => void,
+): Scenario {
   return {
     seed: seedSync,
     path: 'settings',
-    beforeLaunch: ({ syncServer }) => configureServer(syncServer),
+    beforeLaunch: (services) => configureServer(services.syncServer, services),
+    getSteps: (t) => [{ scrollTo: t('sync.toggle') }],
   };
 }
 
@@ -104,7 +108,11 @@ export const VOYAGER_SCENARIOS: Record<string, Scenario> = {
   },
   privacy: { seed: seedNothing, path: 'privacy' },
 
-  sync: { seed: seedSync, path: 'settings' },
+  sync: createSyncScenario(() => {}),
+  'sync-refused': createSyncScenario((server, { walk }) => {
+    server.refuseRoute('PUT /sync', 422, 'account_full');
+    walk(100);
+  }),
   'sync-waiting': createSyncScenario((server) => server.setReachable(false)),
   'sync-sign-in-failed': createSyncScenario((server) =>
     server.refuseRoute('GET /sync', 401, 'unauthorized'),

@@ -108,6 +108,15 @@ export const WALKING_SCENARIOS: Record<string, Scenario> = {
   'stages-complete': createWalkScenario(ROUTE_ID, 48_000),
   'quest-complete': createWalkScenario(QUEST_ID, 12_500),
   'route-complete': createWalkScenario('montserrat', 11_000),
+  'extended-complete': {
+    async seed(seeder) {
+      await seeder.subscribeVoyager();
+      seeder.startRun('kumano-kodo', { extended: true });
+      await seeder.walkDays([25_000, 25_000]);
+      seeder.startNextDay();
+      await seeder.walkDistance(25_000);
+    },
+  },
   'secret-found': {
     seed: (seeder) => {
       seeder.startRun(QUEST_ID);

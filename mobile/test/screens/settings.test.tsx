@@ -90,6 +90,7 @@ describe('cloud sync', () => {
 
   it.each([
     ['sync', /^Up to date/],
+    ['sync-refused', /did not accept your changes/],
     ['sync-waiting', /^Waiting for a connection/],
     ['sync-sign-in-failed', /could not sign in/],
     ['sync-not-voyager', /subscription could not be confirmed/],

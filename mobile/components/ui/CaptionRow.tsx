@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import Text from '@/components/ui/Text';
+import Text from './Text';
 
 type Props = { label: string; value: string };
 
@@ -11,7 +11,8 @@ export default function CaptionRow({ label, value }: Props): ReactElement {
       <Text variant="caption" tone="muted" className="shrink">
         {label}
       </Text>
-      <Text variant="caption" tone="muted">
+      <Text variant="caption" tone="muted" className="shrink">
+        {' '}
         {value}
       </Text>
     </View>
