@@ -6,8 +6,6 @@ import CoinRow from '@/components/coins/CoinRow';
 import HeroModeButton from '@/components/HeroModeButton';
 import JourneyHero from '@/components/JourneyHero';
 import StageHeading from '@/components/StageHeading';
-import ArtStatusBar from '@/components/ui/ArtStatusBar';
-import BackButton from '@/components/ui/BackButton';
 import Row from '@/components/ui/Row';
 import { ROW_CLASSES } from '@/components/ui/RowContent';
 import Section from '@/components/ui/Section';
@@ -19,15 +17,22 @@ import { getStageStatus } from '@/domain/progress';
 import { getRoute } from '@/domain/route';
 import { useAppState } from '@/hooks/useAppStore';
 import { useLocale } from '@/hooks/useLocale';
+import { useScreenSize } from '@/hooks/useScreenSize';
 
+import DetailHeader, { DETAIL_HEADER_HEIGHT } from './DetailHeader';
 import ExtendedRouteRow from './ExtendedRouteRow';
 import JourneyMainButton from './JourneyMainButton';
 import PaceRow from './PaceRow';
+
+const HERO_ASPECT_RATIO = 390 / 320;
 
 export default function JourneyDetail({ journey }: { journey: Journey }): ReactElement {
   const { t, language, formatter } = useLocale();
   const insets = useSafeAreaInsets();
   const [extended, setExtended] = useState(false);
+  const [isOverArt, setIsOverArt] = useState(true);
+  const artScrollRange =
+    useScreenSize().width / HERO_ASPECT_RATIO - insets.top - DETAIL_HEADER_HEIGHT;
   const runs = useAppState((state) => state.runs);
   const dailyPaceM = useAppState((state) => getDailyPaceM(state.recentDays, state.today));
   const run = findUnfinishedRun(runs, journey.id);
@@ -35,8 +40,13 @@ export default function JourneyDetail({ journey }: { journey: Journey }): ReactE
 
   return (
     <View className="flex-1 bg-background">
-      <ScrollView tabIndex={0}>
-        <JourneyHero journeyId={journey.id} aspectRatio={390 / 320} />
+      <DetailHeader title={journey.title[language]} isOverArt={isOverArt} />
+      <ScrollView
+        tabIndex={0}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => setIsOverArt(nativeEvent.contentOffset.y < artScrollRange)}
+      >
+        <JourneyHero journeyId={journey.id} aspectRatio={HERO_ASPECT_RATIO} />
         <View className="-mt-7 gap-3.5 rounded-t-[28px] bg-background p-5">
           <View className="gap-1">
             <Text variant="captionBold" tone="accent">
@@ -103,10 +113,6 @@ export default function JourneyDetail({ journey }: { journey: Journey }): ReactE
         style={{ paddingBottom: insets.bottom + 12 }}
       >
         <JourneyMainButton journey={journey} extended={extended} />
-      </View>
-      <ArtStatusBar />
-      <View className="absolute left-5" style={{ top: insets.top + 12 }}>
-        <BackButton background="art" />
       </View>
     </View>
   );
