@@ -3,7 +3,7 @@ import { DAY_MS } from '@/domain/localDate';
 import type { Instant } from '@/domain/run';
 import type { BillingService, Offer, PurchaseOutcome } from '@/services/billing/billingService';
 
-export const TEST_OFFER: Offer = { price: '€19.99', period: { unit: 'year', count: 1 } };
+const TEST_OFFER: Offer = { price: '€19.99', period: { unit: 'year', count: 1 } };
 
 const SUBSCRIPTION_DURATION_MS = 365 * DAY_MS;
 

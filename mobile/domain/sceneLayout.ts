@@ -5,7 +5,7 @@ export const SCENE_WIDTH = 390;
 
 /** Scenes are rendered as horizontal tiles; each repeats the top rows of the next to hide seams. */
 export const TILE_HEIGHT = 200;
-export const TILE_OVERLAP = 2;
+const TILE_OVERLAP = 2;
 
 /** The avatar's feet are on the path, at the bottom centre of this box. */
 export const AVATAR_SIZE: Size = { width: 30, height: 46 };

@@ -3,7 +3,7 @@ import type { Entitlement } from './entitlement';
 import type { Instant, Run } from './run';
 import { pauseRun, resumeRun } from './runLifecycle';
 
-export function getSlotLimit(entitlement: Entitlement): number {
+function getSlotLimit(entitlement: Entitlement): number {
   return entitlement.voyager ? 3 : 1;
 }
 

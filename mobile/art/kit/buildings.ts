@@ -21,7 +21,7 @@ export type BuildingStyle = {
 };
 
 /** Returns path data for a round-headed opening whose sill is centred on (`x`, `y`). */
-export function traceArch(x: number, y: number, width: number, height: number): string {
+function traceArch(x: number, y: number, width: number, height: number): string {
   const radius = width / 2;
   return `M${x - radius} ${y}v${radius - height}a${radius} ${radius} 0 0 1 ${width} 0V${y}Z`;
 }

@@ -119,11 +119,6 @@ export const SNOWY_FIR = defineTree(22, 44, (random, color) =>
   drawConifer(random, 23, 44, 4, color, '#f4f7ff'),
 );
 
-export const CEDAR = defineTree(20, 62, (random, color) => [
-  drawTrunk(26, 3, '#6b4433'),
-  drawAt(0, -13, drawConifer(random, 21, 50, 7, color)),
-]);
-
 export const CYPRESS = defineTree(10, 40, (_, color) => [
   drawPath('M0 -41C5 -28 7 -8 2.5 0H-2.5C-7 -8 -5 -28 0 -41Z', darkenColor(color, 0.3)),
   drawPath('M0 -41C5 -28 7 -8 2.5 0L0 -5L1.5 -9L-1 -14L1 -19L-1 -25Z', lightenColor(color, 0.08)),

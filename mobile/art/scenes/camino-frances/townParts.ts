@@ -2,7 +2,7 @@ import * as kit from '../../kit';
 import { OPENING } from '../camino-sarria/wayside';
 
 export const SLATE = '#5b6577';
-export const TILE = '#c4583a';
+const TILE = '#c4583a';
 
 export function createStyle(wall: string, roof = TILE): kit.BuildingStyle {
   return { wall, roof, window: OPENING, hasMasonry: true };

@@ -56,7 +56,7 @@ export const PEAR_TREE: Species = {
   ],
 };
 
-export function drawRope(pathData: string, width: number): Markup {
+function drawRope(pathData: string, width: number): Markup {
   const line = samplePath(pathData, Math.max(width * 0.6, 1.6));
   const [left, right] = [-0.42, 0.42].map((ratio) => offsetLine(line, () => width * ratio));
   const twists = right.slice(1).map((point, index) => traceLine([left[index], point]));

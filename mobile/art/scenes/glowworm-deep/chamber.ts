@@ -2,7 +2,7 @@ import { drawAmmonite, drawGlowworm, drawThread, traceDripstone } from './format
 import * as kit from '../../kit';
 import { parseLoop, roughenLine } from '../../kit/contours';
 
-export const ROCK_COLOR = '#07161f';
+const ROCK_COLOR = '#07161f';
 
 export type Chamber = {
   /** List of `x,y` pairs. */

@@ -9,7 +9,7 @@ export const GRANITE: kit.BuildingStyle = {
   hasMasonry: true,
 };
 
-export function drawDoorway(x: number, y: number, height: number): kit.Markup {
+function drawDoorway(x: number, y: number, height: number): kit.Markup {
   return kit.drawPath(
     `M${x - height * 0.32} ${y}l${height * 0.12} ${-height}h${height * 0.4}l${height * 0.12} ${height}Z`,
     GRANITE.window,
@@ -75,7 +75,7 @@ export function drawRoundRuin(): kit.Markup {
   ];
 }
 
-export function drawOrchid(): kit.Markup {
+function drawOrchid(): kit.Markup {
   return [
     kit.drawStroke('M0 0Q-1 -9 3 -15M0 0Q-3 -4 -6 -5M0 0Q3 -4 6 -4', '#2c7044', 1.2),
     kit

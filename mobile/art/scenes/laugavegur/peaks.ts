@@ -47,7 +47,7 @@ export const TUFF: PeakStyle = {
 };
 
 /** Returns a banded, gullied mountain whose foot, centred on the origin, fades into the ground. */
-export function drawPeak(
+function drawPeak(
   random: kit.Random,
   halfWidth: number,
   height: number,

@@ -28,7 +28,7 @@ function drawTerrace(width: number): kit.Markup {
   ];
 }
 
-export function drawCypresses(canvas: kit.Canvas, rows: string): kit.Markup {
+function drawCypresses(canvas: kit.Canvas, rows: string): kit.Markup {
   return parseRows(rows).map(([x, y, scale]) =>
     kit.drawAt(x, y, kit.CYPRESS.draw(canvas.random, '#356b50'), { scale }),
   );

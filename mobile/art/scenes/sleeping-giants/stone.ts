@@ -3,7 +3,7 @@ import { parseCurve } from '../../kit/contours';
 import { traceEllipse } from '../../kit/outlines';
 
 export const STONE = { light: '#f2dfc4', base: '#b4aaa6', shade: '#7c7690', crease: '#524a68' };
-export const TURF_COLOR = '#9c9c3c';
+const TURF_COLOR = '#9c9c3c';
 
 /** Returns weathered stone inside `pathData`, lit from the upper right, with `details` clipped to it. */
 export function drawStone(pathData: string, details: kit.Markup = ''): kit.Markup {

@@ -6,7 +6,7 @@ export const TRAVERTINE = '#fbe9c6';
 export const OPENING = '#573442';
 export const TILE = '#b94f30';
 export const CYPRESS_COLORS = ['#2f5236', '#38593a', '#2b4a38'];
-export const PLASTER_COLORS = ['#f5cf8a', '#e8a15e', '#fbe3b4', '#dd8a58', '#efbd78'];
+const PLASTER_COLORS = ['#f5cf8a', '#e8a15e', '#fbe3b4', '#dd8a58', '#efbd78'];
 
 export function getStyle(wall: string): kit.BuildingStyle {
   return { wall, roof: TILE, window: OPENING, hasMasonry: true };

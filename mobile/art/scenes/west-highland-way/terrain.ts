@@ -1,13 +1,13 @@
 import * as kit from '../../kit';
 
-export const LOCH: kit.WaterStyle = {
+const LOCH: kit.WaterStyle = {
   colors: ['#9dbcc4', '#4b8098', '#27536e'],
   foamColor: '#e6eee6',
   bankColor: '#9c9c8c',
   bankWidth: 2,
 };
 const BURN: kit.WaterStyle = { ...LOCH, colors: ['#8fb8c8', '#5a8ea8'], bankWidth: 1.2 };
-export const BOG_POOL: kit.WaterStyle = {
+const BOG_POOL: kit.WaterStyle = {
   colors: ['#3c5470', '#7ca0bc', '#b4c8d0'],
   foamColor: '#fff4dc',
 };
@@ -64,7 +64,7 @@ const BANDS: [y: number, color: string, ...fells: [crest: string, colors: kit.Fe
   [2690, '#3a6448'],
 ];
 
-export function paintLake(canvas: kit.Canvas, outline: string, style = LOCH): void {
+function paintLake(canvas: kit.Canvas, outline: string, style = LOCH): void {
   kit.paintWater(canvas, kit.smoothPoints(kit.parsePoints(outline), true, 3), style);
 }
 
