@@ -38,4 +38,10 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // A test's first render also transpiles the React Native modules that load lazily.
+  testTimeout: 120_000,
+  // Restarts a worker whose heap has grown, and keeps suites out of Jest's own process.
+  workerIdleMemoryLimit: '2GB',
+};
