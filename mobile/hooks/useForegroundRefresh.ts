@@ -11,7 +11,7 @@ export function useForegroundRefresh(): void {
     const applyStatus = (status: string): void => {
       actions.setForeground(status !== 'background');
       if (status === 'active') {
-        void actions.refresh('foreground');
+        void actions.refreshProgress('foreground');
       }
     };
     applyStatus(AppState.currentState === 'background' ? 'background' : 'active');

@@ -8,7 +8,7 @@ export function useManualRefresh(): { isRefreshing: boolean; startRefresh: () =>
   const [isRefreshing, setIsRefreshing] = useState(false);
   const startRefresh = (): void => {
     setIsRefreshing(true);
-    void actions.refresh('foreground').then(() => setIsRefreshing(false));
+    void actions.refreshProgress('foreground').then(() => setIsRefreshing(false));
   };
   return { isRefreshing, startRefresh };
 }

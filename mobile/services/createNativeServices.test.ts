@@ -33,7 +33,7 @@ test('a walk in the platform’s health store reaches the backup file', async ()
   healthConnect.records.push(record);
   jest.setSystemTime(Date.parse('2026-06-15T11:00'));
 
-  await actions.refresh('background');
+  await actions.refreshProgress('background');
   actions.dispose();
 
   const backup = fileSystem.files.get('file:///documents/backup/progress.json');

@@ -101,7 +101,7 @@ export type AppActions = {
    * Checks the entitlement, credits health data, saves and publishes the widget snapshot. A
    * `background` refresh also awaits the stage notice and a sync round.
    */
-  refresh(trigger: RefreshTrigger): Promise<void>;
+  refreshProgress(trigger: RefreshTrigger): Promise<void>;
   /** Opens the revision socket in the foreground and closes it in the background. */
   setForeground(isForeground: boolean): void;
   /** Clears timers and subscriptions. */

@@ -15,7 +15,7 @@ async function startQuest(launch = launchDevice) {
       device.services.health.addWalk({ startsAt: new Date(time).getTime(), ...walk }),
     async refreshAt(time) {
       device.services.clock.setNow(time);
-      await device.refresh();
+      await device.refreshProgress();
     },
   };
 }
@@ -118,7 +118,7 @@ describe('celebrations', () => {
   test('adds one for a stage, once', async () => {
     const { device, runId } = await startQuest();
     await device.walk(2_400);
-    await device.refresh();
+    await device.refreshProgress();
 
     expect(device.getState().celebrations).toMatchObject([
       { kind: 'stage', runId, firstStageIndex: 0, lastStageIndex: 0 },
@@ -158,15 +158,15 @@ describe('celebrations', () => {
   test('keeps one across launches until it is dismissed', async () => {
     const { device } = await startQuest();
     device.services.walk(2_400);
-    await device.actions.refresh('background');
+    await device.actions.refreshProgress('background');
 
     const secondLaunch = await device.relaunch();
-    await secondLaunch.refresh();
+    await secondLaunch.refreshProgress();
     expect(secondLaunch.getState().celebrations).toHaveLength(1);
     secondLaunch.actions.dismissCelebration(secondLaunch.getState().celebrations[0].id);
 
     const thirdLaunch = await secondLaunch.relaunch();
-    await thirdLaunch.refresh();
+    await thirdLaunch.refreshProgress();
     expect(thirdLaunch.getState().celebrations).toEqual([]);
   });
 

@@ -80,10 +80,10 @@ export function createAppStore(services: Services): AppStore {
     checkEntitlement: subscription.checkEntitlement,
     isForeground: () => isForeground,
   });
-  const syncClient = createSyncClient(context, () => refresher.refresh('background'));
+  const syncClient = createSyncClient(context, () => refresher.refreshProgress('background'));
   const unsubscribeFromState = store.subscribe(refresher.handleStateChange);
   const unsubscribeFromBilling = services.billing.subscribeToUpdates(
-    () => void refresh('background'),
+    () => void refreshProgress('background'),
   );
 
   function scheduleMidnightRefresh(): void {
@@ -91,13 +91,13 @@ export function createAppStore(services: Services): AppStore {
     if (isForeground) {
       const now = services.getNow();
       const delayMs = getDayAt(data.days, now).endsAt - now;
-      midnightTimer = setTimeout(() => void refresh('foreground'), delayMs);
+      midnightTimer = setTimeout(() => void refreshProgress('foreground'), delayMs);
     }
   }
 
-  async function refresh(trigger: RefreshTrigger): Promise<void> {
+  async function refreshProgress(trigger: RefreshTrigger): Promise<void> {
     await hydration;
-    await refresher.refresh(trigger);
+    await refresher.refreshProgress(trigger);
     scheduleMidnightRefresh();
     const round = syncClient.exchangeRecords();
     if (trigger === 'background') {
@@ -117,7 +117,7 @@ export function createAppStore(services: Services): AppStore {
     ...createRunActions(context, requestRound),
     ...preferenceActions,
     waitForHydration: () => hydration,
-    refresh,
+    refreshProgress,
     setStageNoticeEnabled: deferAction(preferenceActions.setStageNoticeEnabled),
     purchaseSubscription: deferAction(subscription.purchaseSubscription),
     restorePurchases: deferAction(subscription.restorePurchases),
@@ -136,7 +136,7 @@ export function createAppStore(services: Services): AppStore {
     async connectHealth() {
       // A failed request leaves the status unchanged, and the banner offers it again.
       await services.health.requestPermission().catch(() => undefined);
-      await refresh('foreground');
+      await refreshProgress('foreground');
     },
 
     deleteAllProgress: deferAction(async () => {
@@ -144,7 +144,7 @@ export function createAppStore(services: Services): AppStore {
       persistence.discardSetAsideData();
       updateData(removeAllProgress);
       await persistence.saveData();
-      await refresh('foreground');
+      await refreshProgress('foreground');
     }),
 
     dispose() {

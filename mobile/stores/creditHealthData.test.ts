@@ -225,7 +225,7 @@ describe('changes to the run', () => {
       await flushPromises();
       return readDay(query);
     };
-    await device.refresh();
+    await device.refreshProgress();
 
     expect(device.getRun(runId)).toMatchObject({ state: 'paused', progressM: 1_000 });
   });

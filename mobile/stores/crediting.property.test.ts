@@ -100,7 +100,7 @@ async function playScenario(scenario) {
       device.actions.resumeRun(runId);
       windows.push({ startsAt: event.at, endsAt: Infinity });
     } else {
-      await device.actions.refresh(event.trigger);
+      await device.actions.refreshProgress(event.trigger);
       const received = scenario.samples.filter(({ receivedAt }) => receivedAt <= event.at);
       for (const day of health.queries.splice(0)) {
         const previousM = highestEligibleM.get(day.startsAt) ?? 0;

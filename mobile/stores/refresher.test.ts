@@ -24,7 +24,7 @@ describe('refresh', () => {
     device.services.walk(600);
 
     const store = createAppStore(device.services);
-    await store.actions.refresh('background');
+    await store.actions.refreshProgress('background');
     store.actions.dispose();
     expect(store.getState().runs[0].progressM).toBe(600);
   });
@@ -32,7 +32,7 @@ describe('refresh', () => {
   test('is shared by simultaneous callers', async () => {
     const device = await launchDevice();
     const triggers = ['background', 'foreground', 'background'];
-    await Promise.all(triggers.map(device.actions.refresh));
+    await Promise.all(triggers.map(device.actions.refreshProgress));
 
     expect(device.services.health.queries).toHaveLength(30);
   });
@@ -48,7 +48,7 @@ describe('refresh', () => {
       laterRefresh ??= device.walk(400);
       return reading;
     };
-    await device.actions.refresh('background');
+    await device.actions.refreshProgress('background');
     await laterRefresh;
 
     expect(device.getRun(runId).progressM).toBe(400);
@@ -59,7 +59,7 @@ describe('refresh', () => {
     const device = await launchDevice();
     device.services.widget.publishSnapshot = () => Promise.reject(new Error('No App Group'));
 
-    await expect(device.actions.refresh('background')).resolves.toBeUndefined();
+    await expect(device.actions.refreshProgress('background')).resolves.toBeUndefined();
     expect(warn).toHaveBeenCalledTimes(1);
   });
 
@@ -113,7 +113,7 @@ describe('the widget snapshot', () => {
 describe('the stage notice', () => {
   async function walkInBackground(device, distanceM) {
     device.services.walk(distanceM);
-    await device.actions.refresh('background');
+    await device.actions.refreshProgress('background');
     return device.services.notifications.notices;
   }
 

@@ -13,7 +13,7 @@ import type { StoreContext } from './storeContext';
 
 export type Refresher = {
   /** Checks the entitlement, credits, saves and publishes. One refresh runs at a time. */
-  refresh(trigger: RefreshTrigger): Promise<void>;
+  refreshProgress(trigger: RefreshTrigger): Promise<void>;
   /** Publishes the widget snapshot if the change affects it. */
   handleStateChange(state: AppState, previous: AppState): void;
 };
@@ -83,7 +83,7 @@ export function createRefresher(context: StoreContext, options: RefresherOptions
   });
 
   return {
-    refresh(trigger) {
+    refreshProgress(trigger) {
       if (trigger === 'foreground') {
         queuedTrigger = trigger;
       }

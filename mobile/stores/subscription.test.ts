@@ -23,7 +23,7 @@ async function launchWithThreeRuns() {
 
 async function expireSubscription(device) {
   device.services.billing.expireSubscription();
-  await device.refresh();
+  await device.refreshProgress();
 }
 
 afterEach(() => {
@@ -107,11 +107,11 @@ describe('an unreachable store', () => {
     billing.setReachable(false);
 
     clock.setNow(device.getState().entitlement.expiresAt + 7 * DAY_MS - 1);
-    await device.refresh();
+    await device.refreshProgress();
     expect(device.getState().entitlement.voyager).toBe(true);
 
     clock.advance(1);
-    await device.refresh();
+    await device.refreshProgress();
     expect(device.getState().entitlement.voyager).toBe(false);
   });
 
@@ -121,7 +121,7 @@ describe('an unreachable store', () => {
     const runId = device.startRun();
     device.services.billing.getEntitlement = () => new Promise(() => {});
     device.services.walk(700);
-    const refresh = device.actions.refresh('foreground');
+    const refresh = device.actions.refreshProgress('foreground');
     await jest.advanceTimersByTimeAsync(5_000);
     await refresh;
 
@@ -186,7 +186,7 @@ describe('purchases', () => {
     const staleEntitlement = await getEntitlement();
     let resolveAnswer;
     billing.getEntitlement = () => new Promise((resolve) => (resolveAnswer = resolve));
-    const refresh = device.refresh();
+    const refresh = device.refreshProgress();
     await flushPromises();
 
     billing.getEntitlement = getEntitlement;

@@ -92,7 +92,7 @@ async function playScenario({ isHealthShared, skewMinutes, steps, faults }) {
     } else if (step.action !== 'refresh') {
       device.actions[step.action](run.id);
     }
-    await devices[step.deviceIndex].actions.refresh('background');
+    await devices[step.deviceIndex].actions.refreshProgress('background');
     await flushPromises();
 
     const state = devices[step.deviceIndex].getState();

@@ -87,7 +87,7 @@ describe('deleting the account', () => {
     const { device, server } = await setUp();
     device.startRun();
     device.services.billing.expireSubscription();
-    await device.refresh();
+    await device.refreshProgress();
 
     expect(await device.actions.deleteCloudAccount()).toBe('deleted');
     expect(server.getAccounts()).toEqual([]);

@@ -64,7 +64,7 @@ describe('the switch', () => {
   test('goes off with a lapse and on again with a new subscription', async () => {
     const { device } = await setUp();
     device.services.billing.expireSubscription();
-    await device.refresh();
+    await device.refreshProgress();
     expect(device.getState()).toMatchObject({ syncEnabled: false, syncStatus: 'notVoyager' });
 
     await device.actions.purchaseSubscription();
@@ -77,7 +77,7 @@ describe('the switch', () => {
     device.startRun();
     await flushPromises();
     device.services.billing.expireSubscription();
-    await device.refresh();
+    await device.refreshProgress();
     await device.actions.deleteAllProgress();
     await device.actions.purchaseSubscription();
     await flushPromises();
@@ -90,7 +90,7 @@ describe('failures', () => {
   test('a foreground refresh does not wait for the server', async () => {
     const { device, server } = await setUp();
     server.setInterceptor(() => new Promise(() => {}));
-    await device.refresh();
+    await device.refreshProgress();
 
     expect(device.getState().syncStatus).toBe('syncing');
   });
@@ -126,7 +126,7 @@ describe('failures', () => {
       ...createErrorReply(503, 'overloaded'),
       headers: { 'retry-after': '30' },
     }));
-    await device.refresh();
+    await device.refreshProgress();
     await jest.advanceTimersByTimeAsync(29_999);
     expect(takeRoutes(server)).toHaveLength(1);
 
@@ -151,7 +151,7 @@ describe('failures', () => {
   test('a 401 signs in again', async () => {
     const { device, server } = await setUp();
     server.expireSessions();
-    await device.refresh();
+    await device.refreshProgress();
 
     expect(takeRoutes(server)).toEqual(['GET /sync', 'POST /auth/session', 'GET /sync']);
     expect(device.getState().syncStatus).toBe('upToDate');
@@ -160,9 +160,9 @@ describe('failures', () => {
   test('a second 401 pauses sync until the user retries', async () => {
     const { device, server } = await setUp();
     server.refuseRoute('GET /sync', 401, 'unauthorized');
-    await device.refresh();
+    await device.refreshProgress();
     server.setInterceptor(null);
-    await device.refresh();
+    await device.refreshProgress();
     expect(device.getState()).toMatchObject({ syncEnabled: true, syncStatus: 'signInFailed' });
 
     await device.actions.syncNow();
@@ -172,7 +172,7 @@ describe('failures', () => {
   test('a 403 after one fresh proof switches sync off', async () => {
     const { device, server } = await setUp();
     server.refuseRoute('GET /sync', 403, 'subscription_required');
-    await device.refresh();
+    await device.refreshProgress();
 
     expect(takeRoutes(server)).toEqual(['GET /sync', 'POST /purchase', 'GET /sync']);
     expect(device.getState()).toMatchObject({ syncEnabled: false, syncStatus: 'notVoyager' });
@@ -188,7 +188,7 @@ describe('failures', () => {
     const { device, account } = await setUp();
     account.isEntitled = false;
     disconnectStore(device.services);
-    await device.refresh();
+    await device.refreshProgress();
 
     expect(device.getState()).toMatchObject({ syncEnabled: true, syncStatus: 'waiting' });
   });
@@ -198,7 +198,7 @@ describe('failures', () => {
     account.isEntitled = false;
     device.services.billing.getPurchaseProof = () => new Promise(() => {});
     const onRefreshed = jest.fn();
-    void device.actions.refresh('background').then(onRefreshed);
+    void device.actions.refreshProgress('background').then(onRefreshed);
     await jest.advanceTimersByTimeAsync(5_000);
 
     expect(onRefreshed).toHaveBeenCalled();

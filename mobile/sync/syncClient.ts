@@ -32,7 +32,10 @@ export type SyncClient = Pick<
   cancelRound(): void;
 };
 
-export function createSyncClient(context: StoreContext, refresh: () => Promise<void>): SyncClient {
+export function createSyncClient(
+  context: StoreContext,
+  refreshProgress: () => Promise<void>,
+): SyncClient {
   const getSyncData = (): SyncData => context.getData().sync;
   const setSyncData = (changes: Partial<SyncData>): void =>
     context.updateData((data) => changeSyncData(data, changes));
@@ -63,7 +66,7 @@ export function createSyncClient(context: StoreContext, refresh: () => Promise<v
   /** Keeps rounds, linking and account deletion from overlapping. */
   function runExclusively<Result>(operation: (round: Round) => Promise<Result>): Promise<Result> {
     const startOperation = (): Promise<Result> =>
-      operation({ context, api, refresh, signal: abortController.signal });
+      operation({ context, api, refreshProgress, signal: abortController.signal });
     const result = lastOperation.then(startOperation, startOperation);
     lastOperation = result;
     return result;
@@ -145,7 +148,7 @@ export function createSyncClient(context: StoreContext, refresh: () => Promise<v
 
   async function refreshAndExchange(): Promise<void> {
     if (canSync()) {
-      await refresh();
+      await refreshProgress();
       await exchangeRecords();
     }
   }

@@ -152,7 +152,7 @@ describe('the queue', () => {
     await first.walk(300);
     const relaunched = await first.relaunch();
     server.setReachable(true);
-    await relaunched.actions.refresh('background');
+    await relaunched.actions.refreshProgress('background');
 
     expect(getAccount(first).getRecords().runs).toMatchObject([{ id: runId, progressM: 1_300 }]);
   });
@@ -191,7 +191,7 @@ describe('the queue', () => {
     device.startRun('quest');
     device.actions.updateSettings({ units: 'mi' });
     device.services.health.addWalk({ steps: 54_321, distanceM: 43_219 });
-    await device.refresh();
+    await device.refreshProgress();
 
     const traffic = JSON.stringify(device.services.syncServer.requests);
     expect(traffic).toContain('quest-base');
@@ -261,7 +261,7 @@ describe('deleting progress', () => {
     first.actions.setSyncEnabled(false);
     await flushPromises();
     server.setReachable(true);
-    await first.refresh();
+    await first.refreshProgress();
 
     expect(getAccount(first).getRecords().runs).toEqual([]);
   });

@@ -25,7 +25,7 @@ export type Round = {
   api: SyncApi;
   /** Aborted when the round's results no longer apply, such as after deleting all progress. */
   signal: AbortSignal;
-  refresh(): Promise<void>;
+  refreshProgress(): Promise<void>;
 };
 
 function updateData({ context, signal }: Round, update: (data: AppData) => AppData): void {
@@ -114,7 +114,7 @@ async function exchangeRecords(round: Round): Promise<void> {
     .getData()
     .unfinishedRuns.some(({ run, unreadSince }) => unreadSince !== null && findRunRoute(run));
   if (hasUnreadDays) {
-    await round.refresh();
+    await round.refreshProgress();
   }
   await pushRecords(round, position);
   updateData(round, (data) => changeSyncData(data, { lastSyncedAt: context.services.getNow() }));

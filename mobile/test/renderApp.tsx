@@ -131,7 +131,7 @@ async function renderStore(store: AppStore, path: string, { reduceMotion = false
     /** Walks `distanceM`, then refreshes as a return to the foreground does. */
     async walkDistance(distanceM: number) {
       services.walk(distanceM);
-      await act(() => store.actions.refresh('foreground'));
+      await act(() => store.actions.refreshProgress('foreground'));
       await settleApp();
     },
     /** Closes the app and launches it again on the same services, at the link `nextPath`. */

@@ -21,7 +21,7 @@ export async function setUpCrediting(startedAt = '2026-06-14T08:00') {
     /** Returns `progressM` after the refresh. */
     async refreshAt(time, trigger = 'foreground') {
       clock.setNow(time);
-      await device.actions.refresh(trigger);
+      await device.actions.refreshProgress(trigger);
       return device.getRun(runId).progressM;
     },
     getReadDates: () =>

@@ -10,7 +10,7 @@ export type TestDevice = AppStore & {
   /** Returns the run's id, and throws if the run does not start. */
   startRun(journeyId?: string, options?: Partial<RunOptions>): string;
   getRun(runId: string): Run;
-  refresh(): Promise<void>;
+  refreshProgress(): Promise<void>;
   /** Walks `distanceM`, then refreshes. */
   walk(distanceM: number): Promise<void>;
   /** Lets pending writes finish, disposes the store and launches another on the same services. */
@@ -35,15 +35,15 @@ export async function launchDevice(services = createTestServices()): Promise<Tes
   launchedStores.push(store);
   await store.actions.waitForHydration();
 
-  async function refresh(): Promise<void> {
-    await store.actions.refresh('foreground');
+  async function refreshProgress(): Promise<void> {
+    await store.actions.refreshProgress('foreground');
     await flushPromises();
   }
 
   return {
     ...store,
     services,
-    refresh,
+    refreshProgress,
     startRun(journeyId = 'camino-sarria', options = {}) {
       const runOptions: RunOptions = { journeyId, mode: 'normal', extended: false, ...options };
       const outcome = store.actions.startRun(runOptions);
@@ -61,7 +61,7 @@ export async function launchDevice(services = createTestServices()): Promise<Tes
     },
     async walk(distanceM) {
       services.walk(distanceM);
-      await refresh();
+      await refreshProgress();
     },
     async relaunch() {
       await flushPromises();
@@ -74,6 +74,6 @@ export async function launchDevice(services = createTestServices()): Promise<Tes
 export async function launchVoyagerDevice(services = createTestServices()): Promise<TestDevice> {
   services.billing.grantSubscription();
   const device = await launchDevice(services);
-  await device.refresh();
+  await device.refreshProgress();
   return device;
 }

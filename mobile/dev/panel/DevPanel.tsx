@@ -17,7 +17,7 @@ export default function DevPanel({ session, onOpenScenario }: Props): ReactEleme
     CONTROL_GROUPS[group][label](services);
     setNow(services.getNow());
     void services.saveFakes();
-    void store.actions.refresh('foreground');
+    void store.actions.refreshProgress('foreground');
   };
 
   const stepLabels = scenario?.steps.filter((step) => typeof step === 'string');

@@ -55,7 +55,7 @@ export async function launchScenario(
   seedStore.actions.completeOnboarding();
   await scenario.seed(createSeeder(seedStore, services));
   // A background refresh resolves once everything is saved and synced.
-  await seedStore.actions.refresh('background');
+  await seedStore.actions.refreshProgress('background');
   seedStore.actions.dispose();
   const newestRunId = seedStore.getState().runs.at(-1)?.id ?? '';
 

@@ -33,7 +33,7 @@ export function createSeeder(store: AppStore, services: TestServices): Seeder {
     services,
     async subscribeVoyager() {
       billing.grantSubscription();
-      await actions.refresh('foreground');
+      await actions.refreshProgress('foreground');
     },
     startRun(journeyId, options) {
       clock.advance(1000);
@@ -48,7 +48,7 @@ export function createSeeder(store: AppStore, services: TestServices): Seeder {
       clock.advance(HOUR_MS);
       const steps = Math.round(distanceM / STEP_LENGTH_M);
       health.addWalk({ distanceM, steps, startsAt, endsAt: clock.getNow() });
-      await actions.refresh('foreground');
+      await actions.refreshProgress('foreground');
     },
     async walkDays(distancesM) {
       for (const [index, distanceM] of distancesM.entries()) {

@@ -34,7 +34,7 @@ export async function seedThreeRuns(seeder: Seeder): Promise<void> {
 export async function seedLapse(seeder: Seeder): Promise<void> {
   await seedThreeRuns(seeder);
   seeder.services.billing.expireSubscription();
-  await seeder.store.actions.refresh('foreground');
+  await seeder.store.actions.refreshProgress('foreground');
 }
 
 export async function seedFinishedQuest(seeder: Seeder): Promise<void> {

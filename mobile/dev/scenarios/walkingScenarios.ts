@@ -136,7 +136,7 @@ export const WALKING_SCENARIOS: Record<string, Scenario> = {
       await seedQuest(seeder);
       seeder.startNextDay();
       seeder.services.health.addWalk({ steps: 1600 });
-      await seeder.store.actions.refresh('foreground');
+      await seeder.store.actions.refreshProgress('foreground');
       seeder.dismissCelebrations();
     },
   },

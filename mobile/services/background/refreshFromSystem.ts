@@ -4,5 +4,7 @@ import type { AppStore } from '@/stores/appState';
 
 /** System triggers also fire while the app is open, when a sheet replaces the stage notice. */
 export function refreshFromSystem(store: AppStore): Promise<void> {
-  return store.actions.refresh(AppState.currentState === 'active' ? 'foreground' : 'background');
+  return store.actions.refreshProgress(
+    AppState.currentState === 'active' ? 'foreground' : 'background',
+  );
 }

@@ -113,7 +113,7 @@ describe('through the store', () => {
     const runId = device.startRun();
     services.clock.setNow(`${DATE}T20:00`);
     async function readProgressM() {
-      await device.refresh();
+      await device.refreshProgress();
       return device.getRun(runId).progressM;
     }
     return { device, readProgressM };

@@ -62,13 +62,13 @@ describe('a launch', () => {
       walk(8_000);
       storage.failWrites(successCount);
       backupFile.failWrites();
-      await device.refresh();
+      await device.refreshProgress();
       device.actions.dispose();
       storage.allowWrites();
       backupFile.allowWrites();
 
       const relaunched = await launchDevice(device.services);
-      await relaunched.refresh();
+      await relaunched.refreshProgress();
       const { earnedCoins, celebrations, recoveryNotice } = relaunched.getState();
       expect(relaunched.getRun(runId)).toMatchObject({ state: 'completed', progressM: 12_000 });
       expect(earnedCoins).toMatchObject([{ coinId: 'quest-base' }]);
@@ -138,7 +138,7 @@ describe('the backup file', () => {
   test('keeps a Voyager’s three runs active on a new phone', async () => {
     const device = await launchVoyagerDevice();
     ['quest', 'camino-sarria', 'paid-route'].forEach((journeyId) => device.startRun(journeyId));
-    await device.refresh();
+    await device.refreshProgress();
     const newPhone = await launchVoyagerDevice(createNewPhoneServices(device));
 
     expect(newPhone.getState().runs).toEqual(device.getState().runs);
@@ -149,10 +149,10 @@ describe('the backup file', () => {
     const services = createNewPhoneServices(device);
     services.backupFile.failReads();
     const newPhone = await launchDevice(services);
-    await newPhone.refresh();
+    await newPhone.refreshProgress();
 
     services.backupFile.allowReads();
-    await newPhone.refresh();
+    await newPhone.refreshProgress();
     expect(selectProgress(newPhone)).toEqual(selectProgress(device));
   });
 });
@@ -162,7 +162,7 @@ describe('unreadable storage', () => {
     const { device } = await launchWithProgress();
     device.services.storage.corruptValues();
     const relaunched = await device.relaunch();
-    await relaunched.refresh();
+    await relaunched.refreshProgress();
 
     expect(selectProgress(relaunched)).toEqual(selectProgress(device));
     expect(relaunched.getState()).toMatchObject({ hasOnboarded: true, recoveryNotice: 'restored' });
@@ -197,7 +197,7 @@ describe('deleteAllProgress', () => {
     const { storage, backupFile } = device.services;
     await storage.setItem('senda/0/root', 'unreadable');
     const recovered = await device.relaunch();
-    await recovered.refresh();
+    await recovered.refreshProgress();
     await recovered.actions.deleteAllProgress();
 
     expect(recovered.getState()).toMatchObject({ runs: [], earnedCoins: [], celebrations: [] });

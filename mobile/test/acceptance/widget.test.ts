@@ -20,7 +20,7 @@ async function launchWithWidgets(services = createTestServices()) {
   for (const family of FAMILIES) {
     await phone.addWidget(family);
   }
-  await phone.refresh();
+  await phone.refreshProgress();
   return { phone, runId };
 }
 

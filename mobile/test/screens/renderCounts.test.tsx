@@ -27,7 +27,7 @@ it('re-renders no journey card on a refresh with nothing new', async () => {
   const { store, services } = await renderApp('today-three');
   mockRenderCounts.card = 0;
   services.clock.advance(60_000);
-  await act(() => store.actions.refresh('foreground'));
+  await act(() => store.actions.refreshProgress('foreground'));
   await settleApp();
   expect(mockRenderCounts.card).toBe(0);
 });
